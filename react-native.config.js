@@ -1,0 +1,3 @@
+module.exports = {
+  assets: ['assets/fonts', 'node_modules/@ant-design/icons-react-native/fonts'],
+};
