@@ -1,0 +1,2 @@
+/** Removes the listener that a `subscribe…` function added. */
+export type Unsubscribe = () => void;
