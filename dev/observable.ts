@@ -1,0 +1,28 @@
+import type {Unsubscribe} from '../services/unsubscribe';
+
+/** A value that a test or the Device controls set, and a fake reports. */
+export interface Observable<Value> {
+  get(): Value;
+  set(value: Value): void;
+  subscribe(listener: (value: Value) => void): Unsubscribe;
+}
+
+export const createObservable = <Value>(
+  initialValue: Value,
+): Observable<Value> => {
+  let currentValue = initialValue;
+  const listeners = new Set<(value: Value) => void>();
+  return {
+    get: () => currentValue,
+    set: value => {
+      currentValue = value;
+      [...listeners].forEach(listener => listener(value));
+    },
+    subscribe: listener => {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+  };
+};
