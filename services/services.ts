@@ -2,6 +2,7 @@ import type {Ads} from './ads';
 import type {Billing} from './billing';
 import type {Camera} from './camera';
 import type {DeviceGallery} from './deviceGallery';
+import type {FeedbackClient} from './feedbackClient';
 import type {FileStorage} from './fileStorage';
 import type {Gradient} from './gradient';
 import type {ImageCropper} from './imageCropper';
@@ -31,6 +32,8 @@ export interface Services {
   clock: Clock;
   createUuid(): string;
   deviceGallery: DeviceGallery;
+  /** Null in a build without a feedback URL. */
+  feedbackClient: FeedbackClient | null;
   fileStorage: FileStorage;
   Gradient: Gradient;
   haptics: Haptics;
