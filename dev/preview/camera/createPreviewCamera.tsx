@@ -1,0 +1,106 @@
+import {BASE_FOCAL_MM} from '../../../domain/focal';
+import {rotateSize, type Size} from '../../../domain/geometry';
+import {createCameraState} from '../../camera/cameraState';
+import {createSimulatedCamera} from '../../camera/createSimulatedCamera';
+import type {PictureProps, Sensor} from '../../camera/sensor';
+import type {FakeFileStorage} from '../../fileStorage.fake';
+import {createObservable} from '../../observable';
+import {useObservable} from '../../useObservable';
+import {createContext, encodeJpeg, recordCanvas} from './canvas';
+import {drawScene} from './drawScene';
+import {ScenePicture} from './ScenePicture';
+
+const PHOTO_SIZE: Size = {width: 3024, height: 4032};
+const VIDEO_SIZE: Size = {width: 1080, height: 1920};
+
+// The sway of a hand-held phone, which shows that a recording plays.
+const SWAY_AMPLITUDE_PX = 2;
+const SWAY_PERIOD_MS = 2000;
+
+interface Scene {
+  bitmap: ImageBitmap;
+  /** When set, every photo is exactly these bytes. */
+  sensorJpeg: Uint8Array | null;
+}
+
+export const createPreviewCamera = async (
+  fileStorage: FakeFileStorage,
+  initialSceneUrl: string,
+) => {
+  const fetchScene = async (url: string): Promise<Scene> => ({
+    bitmap: await createImageBitmap(await (await fetch(url)).blob()),
+    sensorJpeg: null,
+  });
+
+  const state = createCameraState();
+  const scene = createObservable(await fetchScene(initialSceneUrl));
+  const frameSizes = {
+    photo: createObservable(PHOTO_SIZE),
+    video: createObservable(VIDEO_SIZE),
+  };
+
+  const getSceneView = () => ({
+    zoom:
+      (state.feedConfig.get()?.lensFocalMm ?? BASE_FOCAL_MM) / BASE_FOCAL_MM,
+    exposureEv: state.exposureEv.get(),
+  });
+  const createUprightContext = (frameSize: Size) =>
+    createContext(rotateSize(frameSize, state.glyphRotation.get()));
+
+  const Picture = ({liveFrame}: PictureProps) => {
+    const config = useObservable(state.feedConfig);
+    useObservable(state.exposureEv);
+    return (
+      <ScenePicture
+        {...getSceneView()}
+        scene={useObservable(scene).bitmap}
+        frameSize={useObservable(frameSizes[config?.mode ?? 'photo'])}
+        rotation={useObservable(state.glyphRotation)}
+        isMirrored={config?.position === 'front'}
+        liveFrame={liveFrame}
+      />
+    );
+  };
+
+  const sensor: Sensor = {
+    frameSizes,
+    Picture,
+    captureJpeg: async () => {
+      const {bitmap, sensorJpeg} = scene.get();
+      if (sensorJpeg) {
+        return sensorJpeg;
+      }
+      const context = createUprightContext(PHOTO_SIZE);
+      drawScene(context, bitmap, getSceneView());
+      return encodeJpeg(context);
+    },
+    startEncoder: () => {
+      const context = createUprightContext(VIDEO_SIZE);
+      const startedAtMs = performance.now();
+      return recordCanvas(context, () => {
+        const phase = (performance.now() - startedAtMs) / SWAY_PERIOD_MS;
+        drawScene(context, scene.get().bitmap, {
+          ...getSceneView(),
+          offsetXPx: SWAY_AMPLITUDE_PX * Math.sin(2 * Math.PI * phase),
+        });
+      });
+    },
+  };
+
+  return {
+    ...createSimulatedCamera(state, sensor, fileStorage),
+    /** Shows the image at `url`, cropped to the sensor's aspect ratio. */
+    loadScene: async (url: string) => {
+      scene.set(await fetchScene(url));
+      frameSizes.photo.set(PHOTO_SIZE);
+    },
+    /** Makes the JPEG the sensor's frame, unchanged. Rejects if it does not decode. */
+    loadSceneFile: async (file: Blob) => {
+      const bitmap = await createImageBitmap(file);
+      scene.set({bitmap, sensorJpeg: new Uint8Array(await file.arrayBuffer())});
+      frameSizes.photo.set({width: bitmap.width, height: bitmap.height});
+    },
+  };
+};
+
+export type PreviewCamera = Awaited<ReturnType<typeof createPreviewCamera>>;
