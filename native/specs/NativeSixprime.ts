@@ -24,20 +24,21 @@ export interface VideoDescription {
 }
 
 export interface Spec extends TurboModule {
+  getDeviceModel(): string;
   getLensDescriptions(): Promise<LensDescription[]>;
   /** Resolves with the internal volume, then each mounted removable volume. */
   getVolumes(): Promise<VolumeDescription[]>;
   probeVideo(path: string): Promise<VideoDescription>;
   /**
-   * Writes the centred `outputWidth` × `outputHeight` pixels of the upright
-   * video. `lutValues` is a cube of side `lutSize` in the platform's layout;
-   * `lutSize` 0 leaves the color unchanged. Run one export at a time.
+   * Writes a centred crop, sized in fractions (0–1) of the upright video.
+   * `lutValues` is a cube of side `lutSize` in the platform's layout; `lutSize`
+   * 0 leaves the color unchanged. Run one export at a time.
    */
   exportVideo(
     sourcePath: string,
     outputPath: string,
-    outputWidth: number,
-    outputHeight: number,
+    widthFraction: number,
+    heightFraction: number,
     lutSize: number,
     lutValues: number[],
   ): Promise<void>;
