@@ -5,6 +5,7 @@ import {FOCAL_LOOKS} from '../domain/focal';
 import {FLASH_MODES, type Settings} from '../domain/settings';
 import type {AccessState} from './access';
 import type {FieldSchemas} from './persistSlice';
+import type {StorageState} from './storage';
 
 const percentSchema = number().required().min(0).max(100);
 
@@ -44,4 +45,10 @@ export const ACCESS_FIELD_SCHEMAS: FieldSchemas<AccessState> = {
     expiresAt: timestampSchema.nullable(),
     lastCheckedAt: timestampSchema,
   }).nullable(),
+};
+
+export const STORAGE_FIELD_SCHEMAS: FieldSchemas<StorageState> = {
+  wasCardMounted: boolean(),
+  lastSequenceNumber: number().integer().min(0),
+  hasRequestedDeviceGallery: boolean(),
 };

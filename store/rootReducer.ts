@@ -2,10 +2,18 @@ import {combineReducers} from '@reduxjs/toolkit';
 import type {KeyValueStore} from '../services/keyValueStore';
 import {accessSlice} from './access';
 import {feedbackSlice} from './feedback';
+import {jobsSlice} from './jobs';
+import {mediaSlice} from './media';
 import {permissionsSlice} from './permissions';
-import {ACCESS_FIELD_SCHEMAS, SETTINGS_FIELD_SCHEMAS} from './persistedFields';
+import {
+  ACCESS_FIELD_SCHEMAS,
+  SETTINGS_FIELD_SCHEMAS,
+  STORAGE_FIELD_SCHEMAS,
+} from './persistedFields';
 import {persistSlice} from './persistSlice';
+import {recordingSlice} from './recording';
 import {settingsSlice} from './settings';
+import {storageSlice} from './storage';
 import {toastsSlice} from './toasts';
 
 export const createRootReducer = (keyValueStore: KeyValueStore) =>
@@ -13,12 +21,16 @@ export const createRootReducer = (keyValueStore: KeyValueStore) =>
     access: persistSlice(accessSlice, ACCESS_FIELD_SCHEMAS, keyValueStore),
 
     feedback: feedbackSlice.reducer,
+    jobs: jobsSlice.reducer,
+    media: mediaSlice.reducer,
     permissions: permissionsSlice.reducer,
+    recording: recordingSlice.reducer,
     settings: persistSlice(
       settingsSlice,
       SETTINGS_FIELD_SCHEMAS,
       keyValueStore,
     ),
+    storage: persistSlice(storageSlice, STORAGE_FIELD_SCHEMAS, keyValueStore),
     toasts: toastsSlice.reducer,
   });
 

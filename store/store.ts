@@ -1,6 +1,7 @@
 import {configureStore} from '@reduxjs/toolkit';
 import {persistStore} from 'redux-persist';
 import type {Services} from '../services/services';
+import {createMediaRuntime} from './mediaRuntime';
 import {createRootReducer} from './rootReducer';
 
 const createStore = (services: Services) =>
@@ -8,7 +9,9 @@ const createStore = (services: Services) =>
     reducer: createRootReducer(services.keyValueStore),
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
-        thunk: {extraArgument: services},
+        thunk: {
+          extraArgument: {...services, mediaRuntime: createMediaRuntime()},
+        },
         // Both checks traverse the whole media library on every action.
         immutableCheck: false,
         serializableCheck: false,

@@ -1,12 +1,15 @@
 import type {ThunkAction, ThunkDispatch, UnknownAction} from '@reduxjs/toolkit';
 import type {Services} from '../services/services';
+import type {MediaRuntime} from './mediaRuntime';
 import type {RootState} from './rootReducer';
+
+type ThunkExtra = Services & {mediaRuntime: MediaRuntime};
 
 export type AppThunk<Result = void> = ThunkAction<
   Result,
   RootState,
-  Services,
+  ThunkExtra,
   UnknownAction
 >;
 
-export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
+export type AppDispatch = ThunkDispatch<RootState, ThunkExtra, UnknownAction>;

@@ -1,0 +1,125 @@
+import type {MediaItem} from '../../domain/media';
+import {isSourceImageExpired} from '../../domain/storageRules';
+import {addJob, selectJobs} from '../jobs';
+import {
+  addItems,
+  selectLatestItem,
+  selectMediaItems,
+  setLibraryStatus,
+} from '../media';
+import {addSourceImages, raiseSequenceNumber} from '../storage';
+import type {AppThunk} from '../thunk';
+import {tryForEach} from './batches';
+import {releaseItems} from './deleteThunks';
+import {deleteLeftoverFiles} from './leftoverFiles';
+import {itemRecords} from './records';
+import {
+  createMissingFileTest,
+  type LibraryScan,
+  listMediaFiles,
+  scanLibrary,
+} from './scanLibrary';
+import {deleteSourceImages} from './sourceImages';
+import {refreshVolumes} from './storageThunks';
+
+/** Removes the records whose file is missing, and resolves with the other items. */
+const reconcileItems =
+  (scan: LibraryScan): AppThunk<Promise<MediaItem[]>> =>
+  async (_dispatch, _getState, {keyValueStore}) => {
+    const missingFileTests = {
+      internal: createMissingFileTest(scan.mediaFiles.internal),
+      sd: createMissingFileTest(scan.mediaFiles.sd),
+    };
+    const isFileMissing = (item: MediaItem) =>
+      missingFileTests[item.storage](item.uri);
+    const isSourceMissing = createMissingFileTest(scan.sourceFiles);
+
+    await tryForEach(scan.items.values.filter(isFileMissing), item =>
+      itemRecords.remove(keyValueStore, item),
+    );
+    return scan.items.values
+      .filter(item => !isFileMissing(item))
+      .map(item =>
+        item.sourceImageUri && isSourceMissing(item.sourceImageUri)
+          ? {...item, sourceImageUri: null}
+          : item,
+      );
+  };
+
+/** Registers the source images of saved photos, and deletes the expired and unused ones. */
+const reconcileSourceImages =
+  (scan: LibraryScan): AppThunk<Promise<void>> =>
+  async (dispatch, getState, {clock}) => {
+    // The source of a job is the only copy of its capture.
+    const jobIds = selectJobs(getState())
+      .map(job => job.id)
+      .concat(scan.jobs.unreadableIds);
+    const files = (scan.sourceFiles ?? []).filter(
+      ({uri}) => !jobIds.some(id => uri.endsWith(`_${id}.jpg`)),
+    );
+    dispatch(addSourceImages(files));
+
+    const usedUris = new Set(
+      selectMediaItems(getState()).map(item => item.sourceImageUri),
+    );
+    // An unreadable record can refer to any source image.
+    const isUnused = (uri: string) =>
+      scan.items.unreadableIds.length === 0 && !usedUris.has(uri);
+    const nowMs = clock.getNowMs();
+    await dispatch(
+      deleteSourceImages(
+        files
+          .map(file => file.uri)
+          .filter(uri => isUnused(uri) || isSourceImageExpired(uri, nowMs)),
+      ),
+    );
+  };
+
+/** Pass `isLaunch` only before the first save, whose files would look like leftovers. */
+export const loadLibrary =
+  ({isLaunch}: {isLaunch: boolean}): AppThunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    await dispatch(refreshVolumes());
+    const scan = await dispatch(scanLibrary()).catch(() => null);
+    if (scan === null) {
+      dispatch(setLibraryStatus('failed'));
+      return;
+    }
+    const items = await dispatch(reconcileItems(scan));
+    if (isLaunch) {
+      await dispatch(deleteLeftoverFiles(scan, items));
+    }
+
+    const isThumbnailMissing = createMissingFileTest(scan.thumbnailFiles);
+    const idsWithoutThumbnail = items
+      .filter(item => isThumbnailMissing(item.thumbUri))
+      .map(item => item.id);
+    dispatch(addItems({items, idsWithoutThumbnail}));
+    for (const job of scan.jobs.values) {
+      dispatch(addJob({job, status: job.failure ? 'failed' : 'pending'}));
+      dispatch(raiseSequenceNumber(job.sequenceNumber));
+    }
+    dispatch(
+      raiseSequenceNumber(selectLatestItem(getState())?.sequenceNumber ?? 0),
+    );
+    await dispatch(reconcileSourceImages(scan));
+    dispatch(setLibraryStatus('loaded'));
+  };
+
+/** Drops the records of the files that were deleted while the card was removed. */
+export const reconcileCard =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, getState, {keyValueStore}) => {
+    // Read before the listing, which would not include an item saved after it.
+    const items = selectMediaItems(getState());
+    const isMissing = createMissingFileTest(
+      await dispatch(listMediaFiles('sd')),
+    );
+    const missingItems = items.filter(
+      item => item.storage === 'sd' && isMissing(item.uri),
+    );
+    await tryForEach(missingItems, item =>
+      itemRecords.remove(keyValueStore, item),
+    );
+    await dispatch(releaseItems(missingItems));
+  };

@@ -1,0 +1,39 @@
+import {getSourceImagesToEvict} from '../../domain/storageRules';
+import {selectMediaItems, updateItems} from '../media';
+import {removeSourceImages, selectStorage, selectVolume} from '../storage';
+import type {AppThunk} from '../thunk';
+import {tryForEach} from './batches';
+import {deleteInternalFile} from './files';
+
+/**
+ * Resolves with the number of files deleted. No record is rewritten: loading
+ * clears a `sourceImageUri` whose file is gone.
+ */
+export const deleteSourceImages =
+  (uris: string[]): AppThunk<Promise<number>> =>
+  async (dispatch, getState, {fileStorage}) => {
+    const deletedUris = new Set(
+      await tryForEach(uris, uri => deleteInternalFile(fileStorage, uri)),
+    );
+    if (deletedUris.size > 0) {
+      const ids = selectMediaItems(getState())
+        .filter(item => deletedUris.has(item.sourceImageUri ?? ''))
+        .map(item => item.id);
+      dispatch(updateItems({ids, changes: {sourceImageUri: null}}));
+      dispatch(removeSourceImages([...deletedUris]));
+    }
+    return deletedUris.size;
+  };
+
+/** Frees internal storage if it is low, sparing `retainedUri`. Resolves with the number evicted. */
+export const evictSourceImages =
+  (retainedUri: string | null): AppThunk<Promise<number>> =>
+  (dispatch, getState) => {
+    const evicted = getSourceImagesToEvict(
+      selectStorage(getState()).sourceImages.filter(
+        file => file.uri !== retainedUri,
+      ),
+      selectVolume(getState(), 'internal')?.freeBytes ?? Infinity,
+    );
+    return dispatch(deleteSourceImages(evicted.map(file => file.uri)));
+  };

@@ -1,0 +1,113 @@
+import {randomUUID} from 'node:crypto';
+import {createFakeCamera} from '../../dev/camera.fake';
+import {createFakeDeviceGallery} from '../../dev/deviceGallery.fake';
+import {createFakeFileStorage} from '../../dev/fileStorage.fake';
+import {createFakeKeyValueStore} from '../../dev/keyValueStore.fake';
+import {createFakePermissions} from '../../dev/permissions.fake';
+import {createFakeSharing} from '../../dev/sharing.fake';
+import {createFakeAppLifecycle} from '../../dev/system.fake';
+import {createFakeVideoExporter} from '../../dev/videoExporter.fake';
+
+export const START_TIME_MS = Date.parse('2027-01-10T12:00:00Z');
+
+const toBase64Json = value =>
+  Buffer.from(JSON.stringify(value)).toString('base64');
+
+/** Renders a photo as JSON that records its request, so a truncated file does not parse. */
+const createJsonRenderer = fileStorage => {
+  const render = async (sourcePaths, request) => {
+    await Promise.all(sourcePaths.map(path => fileStorage.readBytes(path)));
+    return {
+      width: 400,
+      height: 300,
+      exposure: null,
+      jpegBase64: toBase64Json(request),
+      thumbnailBase64: toBase64Json('thumbnail'),
+    };
+  };
+  return {
+    renderPhoto: request => render([request.sourcePath], request),
+    renderCollage: request =>
+      render(
+        request.cells.map(cell => cell.sourcePath),
+        request,
+      ),
+    renderThumbnail: async path => (await render([path], null)).thumbnailBase64,
+  };
+};
+
+/** Advances only when told to. */
+const createManualClock = () => {
+  let nowMs = START_TIME_MS;
+  return {
+    getNowMs: () => nowMs,
+    advanceByMs: durationMs => {
+      nowMs += durationMs;
+    },
+  };
+};
+
+/** The services that the media thunks use. They outlive the app that `startApp` runs on them. */
+export const createDevice = ({
+  files = new Map(),
+  values = new Map(),
+  internalRootPath = '/internal',
+  createRenderer = createJsonRenderer,
+} = {}) => {
+  const clock = createManualClock();
+  const fileStorage = createFakeFileStorage({files, internalRootPath});
+  return {
+    appLifecycle: createFakeAppLifecycle(),
+    camera: createFakeCamera(fileStorage, clock),
+    clock,
+    createUuid: randomUUID,
+    deviceGallery: createFakeDeviceGallery(fileStorage),
+    fileStorage,
+    imageCropper: {clearCache: async () => {}},
+    keyValueStore: createFakeKeyValueStore(values),
+    permissions: createFakePermissions(),
+    photoRenderer: createRenderer(fileStorage),
+    sharing: createFakeSharing(fileStorage),
+    videoExporter: createFakeVideoExporter(fileStorage),
+  };
+};
+
+/** Returns the paths of the files under `directoryPath`, sorted. */
+export const listPaths = ({fileStorage}, directoryPath) =>
+  [...fileStorage.files]
+    .filter(([path, bytes]) => bytes && path.startsWith(`${directoryPath}/`))
+    .map(([path]) => path)
+    .sort();
+
+export const listKeys = ({keyValueStore}, prefix) =>
+  [...keyValueStore.values.keys()].filter(key => key.startsWith(prefix));
+
+/** Parses a photo from the JSON renderer, or a fake video. */
+export const readJsonFile = ({fileStorage}, path) =>
+  JSON.parse(Buffer.from(fileStorage.files.get(path)).toString());
+
+/** Makes the calls of `service[method]` wait until the returned function is called. */
+export const suspendCalls = (service, method) => {
+  const callMethod = service[method];
+  let resume;
+  const resumed = new Promise(resolve => {
+    resume = resolve;
+  });
+  service[method] = async (...args) => {
+    await resumed;
+    return callMethod(...args);
+  };
+  return resume;
+};
+
+/** Rejects the calls of `service[method]` that match, until the returned function is called. */
+export const failCalls = (service, method, matches = () => true) => {
+  const callMethod = service[method];
+  service[method] = (...args) =>
+    matches(...args)
+      ? Promise.reject(new Error(`Injected failure of ${method}`))
+      : callMethod(...args);
+  return () => {
+    service[method] = callMethod;
+  };
+};
