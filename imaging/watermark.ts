@@ -77,15 +77,18 @@ export const drawWatermark = (canvas: SkCanvas, photoRect: Rect): void => {
   canvas.scale(scale, scale);
   canvas.translate(-SIGNATURE_WIDTH, -MARK_SIDE);
 
-  const layerPaint = Skia.Paint();
-  layerPaint.setAlphaf(OPACITY);
-  canvas.saveLayer(layerPaint, {
-    x: -OUTLINE_WIDTH,
-    y: -OUTLINE_WIDTH,
-    width: SIGNATURE_WIDTH + 2 * OUTLINE_WIDTH,
-    height: MARK_SIDE + 2 * OUTLINE_WIDTH,
+  runWithDisposal(own => {
+    const layerPaint = own(Skia.Paint());
+    layerPaint.setAlphaf(OPACITY);
+    // On a phone, saveLayer reads freed memory if its bounds are a plain object.
+    const bounds = Skia.XYWHRect(
+      -OUTLINE_WIDTH,
+      -OUTLINE_WIDTH,
+      SIGNATURE_WIDTH + 2 * OUTLINE_WIDTH,
+      MARK_SIDE + 2 * OUTLINE_WIDTH,
+    );
+    canvas.saveLayer(layerPaint, bounds);
   });
-  layerPaint.dispose();
   drawOutlinedPath(canvas, MARK_PATH);
   canvas.translate(WORDMARK_X, (MARK_SIDE - WORDMARK_SIZE.height) / 2);
   drawOutlinedPath(canvas, WORDMARK_PATH);
