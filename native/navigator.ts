@@ -2,6 +2,7 @@ import {BackHandler} from 'react-native';
 import {type Layout, Navigation} from 'react-native-navigation';
 import type {Navigator} from '../services/navigator';
 import type {ScreenName} from '../services/screens';
+import {createCommandQueue} from './commandQueue';
 import {DEFAULT_OPTIONS, getScreenOptions} from './navigationOptions';
 
 interface StackEntry {
@@ -20,6 +21,7 @@ export const createNavigator = (): Navigator => {
   // The library has no way to query its stack.
   let stack: StackEntry[] = [];
   let screenCount = 0;
+  const enqueueCommand = createCommandQueue();
   const visibilitySubscribers = new Set<VisibilitySubscriber>();
 
   const notifyVisibility = (screenId: string, isVisible: boolean) =>
@@ -46,10 +48,8 @@ export const createNavigator = (): Navigator => {
     const topEntry = stack.at(-1);
     if (topEntry?.isPopPending && stack.length > 1) {
       stack.pop();
-      // A rejection means that a gesture or Android's Back popped the screen first.
-      Navigation.pop(topEntry.screenId)
-        .catch(() => {})
-        .then(popPendingEntries);
+      enqueueCommand(() => Navigation.pop(topEntry.screenId));
+      popPendingEntries();
     }
   };
 
@@ -79,12 +79,14 @@ export const createNavigator = (): Navigator => {
     },
     setRoot: name => {
       stack = [];
-      Navigation.setRoot({root: {stack: {children: [appendEntry(name, {})]}}});
+      const root = {stack: {children: [appendEntry(name, {})]}};
+      enqueueCommand(() => Navigation.setRoot({root}));
     },
     push: (name, params) => {
       const topEntry = stack.at(-1);
       if (topEntry && topEntry.name !== name) {
-        Navigation.push(topEntry.screenId, appendEntry(name, params));
+        const layout = appendEntry(name, params);
+        enqueueCommand(() => Navigation.push(topEntry.screenId, layout));
       }
     },
     pop: screenId => {
@@ -98,7 +100,7 @@ export const createNavigator = (): Navigator => {
       const [rootEntry] = stack;
       if (rootEntry && stack.length > 1) {
         stack = [rootEntry];
-        Navigation.popToRoot(rootEntry.screenId);
+        enqueueCommand(() => Navigation.popToRoot(rootEntry.screenId));
         notifyVisibility(rootEntry.screenId, true);
       }
     },
