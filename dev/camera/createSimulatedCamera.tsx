@@ -1,6 +1,6 @@
 import {useEffect, useEffectEvent, useImperativeHandle, useMemo} from 'react';
 import {BASE_FOCAL_MM} from '../../domain/focal';
-import {findMatchingLens} from '../../domain/lenses';
+import {findTelephotoLens} from '../../domain/lenses';
 import type {
   Camera,
   CameraFeedProps,
@@ -27,7 +27,7 @@ export const createSimulatedCamera = (
       position === 'back' && telephotoFocalMm !== null
         ? [{focalMm: telephotoFocalMm}]
         : [];
-    return findMatchingLens(lenses, focalMm)?.focalMm ?? BASE_FOCAL_MM;
+    return findTelephotoLens(lenses, focalMm)?.focalMm ?? BASE_FOCAL_MM;
   };
 
   const useStatus = (
