@@ -1,2 +1,2 @@
-/** The longest image side that the phone's GPU is known to accept. */
+/** Skia cannot report the GPU's texture limit, and Metal can crash above this. */
 export const MAX_IMAGE_SIDE_PX = 8192;

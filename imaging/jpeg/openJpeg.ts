@@ -1,4 +1,5 @@
 import {rotateSize, type Size} from '../../domain/geometry';
+import {MAX_IMAGE_SIDE_PX} from '../../domain/imageLimits';
 import {type Orientation, parseExifOrientation} from '../orientation';
 import {decodeExif} from './decodeExif';
 import {
@@ -16,9 +17,6 @@ import {
   readSegments,
   readStoredSize,
 } from './segments';
-
-/** Skia cannot report the GPU's texture limit, and Metal can crash above this. */
-const MAX_IMAGE_SIDE_PX = 8192;
 
 const ICC_IDENTIFIER = 'ICC_PROFILE\0';
 
