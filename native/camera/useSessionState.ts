@@ -10,7 +10,10 @@ export const useSessionState = (
   config: SessionConfig,
   isActive: boolean,
 ): SessionState => {
-  const [report, setReport] = useState<{config: SessionConfig; state: SessionState}>({config, state: STARTING});
+  const [report, setReport] = useState<{
+    config: SessionConfig;
+    state: SessionState;
+  }>({config, state: STARTING});
   if (report.config !== config) {
     setReport({config, state: STARTING});
   }
