@@ -191,3 +191,23 @@ it('reports a missing frame output only once frames are needed', async () => {
 
   expect(feed.onLiveFrameError).toHaveBeenCalledTimes(1);
 });
+
+it("captures no project function that lacks the 'worklet' directive", async () => {
+  await renderLiveFeed();
+  const findPlainFunctionNames = worklet =>
+    Object.entries(worklet.__closure)
+      .filter(([, value]) => typeof value === 'function')
+      .flatMap(([name, value]) =>
+        value.__workletHash ? findPlainFunctionNames(value) : name,
+      );
+
+  const names = findPlainFunctionNames(findOutput('frame').output.onFrame);
+
+  // `onError` runs on the JS thread. The others are mocks of library worklets.
+  expect(names.sort()).toEqual([
+    'getCurrentThreadMarker',
+    'onError',
+    'scheduleOnRN',
+    'scheduleOnRuntimeWithId',
+  ]);
+});
