@@ -1,4 +1,4 @@
-import {isNeutralGrade, NEUTRAL_COLOR} from './color';
+import {isNeutralGrade, type MoodId, NEUTRAL_COLOR} from './color';
 import {FALLBACK_FOCAL_MM, isAdvancedFocalLength} from './focal';
 import {isAdvancedMood} from './moods';
 import type {CaptureSettings} from './renderParams';
@@ -15,6 +15,11 @@ export const PLAN_MONTH_COUNTS: Record<PlanId, number> = {
   sixMonth: 6,
   yearly: 12,
 };
+
+export type AdvancedFeature =
+  | {kind: 'focal'; focalMm: number}
+  | {kind: 'mood'; moodId: MoodId}
+  | {kind: 'grade' | 'watermark' | 'all'};
 
 export interface Unlock {
   /** One unlock covers every advanced feature. */
@@ -63,6 +68,21 @@ export const isEntitlementValid = (
   entitlement.active &&
   (entitlement.expiresAt === null ||
     nowMs < Date.parse(entitlement.expiresAt) + ENTITLEMENT_GRACE_MS);
+
+/** Returns the next time after `nowMs` at which access can end, or null if there is none. */
+export const getNextExpiryMs = (
+  unlock: Unlock | null,
+  entitlement: Entitlement | null,
+  nowMs: number,
+): number | null => {
+  const expiryTimesMs = [
+    unlock ? Date.parse(unlock.expiresAt) : 0,
+    entitlement?.expiresAt
+      ? Date.parse(entitlement.expiresAt) + ENTITLEMENT_GRACE_MS
+      : 0,
+  ].filter(timeMs => timeMs > nowMs);
+  return expiryTimesMs.length > 0 ? Math.min(...expiryTimesMs) : null;
+};
 
 export const usesAdvancedFeature = ({
   focalMm,

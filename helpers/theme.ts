@@ -67,3 +67,11 @@ export const centerContent: ViewStyle = {
   alignItems: 'center',
   justifyContent: 'center',
 };
+
+export const fillParent = {
+  position: 'absolute',
+  top: 0,
+  right: 0,
+  bottom: 0,
+  left: 0,
+} as const;

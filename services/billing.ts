@@ -1,14 +1,5 @@
 import type {Entitlement, PlanId} from '../domain/access';
-
-export interface Plan {
-  id: PlanId;
-  /** The store's localized price, such as "£17.99". */
-  priceText: string;
-  /** The same price in major units of `currencyCode`. */
-  priceAmount: number;
-  /** ISO 4217. */
-  currencyCode: string;
-}
+import type {Plan} from '../domain/plans';
 
 export type BillingErrorCode = 'cancelled' | 'unavailable' | 'pending';
 
@@ -26,3 +17,6 @@ export interface Billing {
   getEntitlement(): Promise<Entitlement>;
   openManage(): Promise<void>;
 }
+
+export const getBillingErrorCode = (error: unknown): BillingErrorCode | null =>
+  error instanceof BillingError ? error.code : null;

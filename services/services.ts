@@ -1,3 +1,4 @@
+import type {ComponentType, PropsWithChildren} from 'react';
 import type {Ads} from './ads';
 import type {Billing} from './billing';
 import type {Camera} from './camera';
@@ -43,6 +44,8 @@ export interface Services {
   networkStatus: NetworkStatus;
   permissions: Permissions;
   photoRenderer: PhotoRenderer;
+  /** Provides the insets and frame of react-native-safe-area-context. */
+  SafeAreaProvider: ComponentType<PropsWithChildren>;
   sharing: Sharing;
   videoExporter: VideoExporter;
   VideoPlayer: VideoPlayer;
