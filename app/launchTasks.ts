@@ -1,0 +1,35 @@
+import type {Services} from '../services/services';
+import {setEvaluationTime} from '../store/access';
+import {refreshEntitlement} from '../store/billingThunks';
+import {startFeedbackQueue} from '../store/feedbackQueue';
+import {refreshPermissions} from '../store/permissionThunks';
+import type {AppStore} from '../store/store';
+import {watchAccessExpiry} from '../store/watchAccessExpiry';
+
+/** Starts the background work. No screen waits for it. */
+export const runLaunchTasks = (
+  store: AppStore,
+  {appLifecycle, clock, networkStatus}: Services,
+) => {
+  const {dispatch} = store;
+  const refreshDeviceState = () => {
+    dispatch(setEvaluationTime(clock.getNowMs()));
+    dispatch(refreshPermissions());
+    dispatch(refreshEntitlement());
+  };
+
+  refreshDeviceState();
+  watchAccessExpiry(store, clock);
+  dispatch(startFeedbackQueue());
+
+  appLifecycle.subscribe(isForeground => {
+    if (isForeground) {
+      refreshDeviceState();
+    }
+  });
+  networkStatus.subscribe(isConnected => {
+    if (isConnected) {
+      dispatch(refreshEntitlement());
+    }
+  });
+};
