@@ -22,13 +22,10 @@ module.exports = {
     'react-native-gesture-handler/jestSetup.js',
     '@shopify/react-native-skia/jestSetup.js',
   ],
+  setupFilesAfterEnv: ['<rootDir>/test/support/setup.tsx'],
   testMatch: ['**/*.test.{ts,tsx}'],
-  // These directories have their own runners: see the scripts in package.json.
-  testPathIgnorePatterns: [
-    '/node_modules/',
-    '<rootDir>/server/',
-    '<rootDir>/test/browser/',
-  ],
+  // The server has its own runner: `npm run test:server`.
+  testPathIgnorePatterns: ['/node_modules/', '<rootDir>/server/'],
   transformIgnorePatterns: [
     `node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`,
   ],

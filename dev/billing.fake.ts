@@ -1,10 +1,10 @@
 import {addMonths} from 'date-fns/addMonths';
 import {PLAN_MONTH_COUNTS, type PlanId} from '../domain/access';
+import type {Plan} from '../domain/plans';
 import {
   type Billing,
   BillingError,
   type BillingErrorCode,
-  type Plan,
 } from '../services/billing';
 import type {Clock, NetworkStatus} from '../services/system';
 import {createObservable} from './observable';

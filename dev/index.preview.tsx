@@ -1,0 +1,42 @@
+// Expo's runtime must load before the modules that use it.
+import 'expo';
+import {createRoot} from 'react-dom/client';
+import {startApp} from '../app/startApp';
+import {createPromotionAds} from '../native/promotionAds';
+import type {Services} from '../services/services';
+import {DeviceControls} from './preview/DeviceControls';
+import {PhoneFrame} from './preview/PhoneFrame';
+import {createPreviewDevice} from './preview/previewDevice';
+
+const startPreview = async () => {
+  const device = await createPreviewDevice();
+  const releaseAds = createPromotionAds(device.navigator);
+  const selectAds = () =>
+    device.usesReleaseAds.get() ? releaseAds : device.ads;
+  const services: Services = {
+    ...device,
+    ads: {
+      loadRewarded: () => selectAds().loadRewarded(),
+      showRewarded: () => selectAds().showRewarded(),
+      showInterstitial: () => selectAds().showInterstitial(),
+    },
+    feedbackClient: null,
+  };
+  const store = await startApp(services);
+
+  createRoot(document.getElementById('root')!).render(
+    <>
+      <PhoneFrame device={device} />
+      <DeviceControls device={device} />
+    </>,
+  );
+  document.addEventListener('keydown', event => {
+    if (event.key === 'Escape') {
+      device.navigator.pressBack();
+    }
+  });
+  // Browser tests drive the fakes through this.
+  Object.assign(window, {preview: {device, store}});
+};
+
+startPreview();

@@ -1,0 +1,41 @@
+const path = require('node:path');
+const Metro = require('metro');
+const serveStatic = require('serve-static');
+const {WebSocketServer} = require('ws');
+const metroConfig = require('./metro.config');
+
+const HOST = '127.0.0.1';
+const port = Number(process.env.PREVIEW_PORT ?? 8080);
+
+const STATIC_DIRECTORIES = [
+  __dirname,
+  'assets/fonts',
+  'dev/scenes',
+  'node_modules/@ant-design/icons-react-native/fonts',
+  'node_modules/canvaskit-wasm/bin/full',
+].map(directory => path.resolve(metroConfig.projectRoot, directory));
+
+const reporter = {
+  update: event => {
+    if (event.type === 'bundling_error') {
+      console.error(event.error.message);
+    }
+  },
+};
+
+const startPreview = async () => {
+  await Metro.runServer(
+    {...metroConfig, reporter, server: {...metroConfig.server, port}},
+    {
+      host: HOST,
+      // Expo's development runtime connects here and logs an error if it cannot.
+      websocketEndpoints: {'/message': new WebSocketServer({noServer: true})},
+      unstable_extraMiddleware: STATIC_DIRECTORIES.map(directory =>
+        serveStatic(directory),
+      ),
+    },
+  );
+  console.log(`Sixprime preview: http://${HOST}:${port}`);
+};
+
+startPreview();
