@@ -34,17 +34,20 @@ export const getSourceImagesToEvict = (
   sourceImages: readonly StoredFile[],
   internalFreeBytes: number,
 ): StoredFile[] => {
+  if (internalFreeBytes >= EVICTION_TARGET_FREE_BYTES) {
+    return [];
+  }
   const oldestFirst = [...sourceImages].sort(
     (a, b) => getSourceImageTimeMs(a.uri) - getSourceImageTimeMs(b.uri),
   );
   const evicted: StoredFile[] = [];
   let freeBytes = internalFreeBytes;
   for (const sourceImage of oldestFirst) {
+    evicted.push(sourceImage);
+    freeBytes += sourceImage.sizeBytes;
     if (freeBytes >= EVICTION_TARGET_FREE_BYTES) {
       break;
     }
-    evicted.push(sourceImage);
-    freeBytes += sourceImage.sizeBytes;
   }
   return evicted;
 };

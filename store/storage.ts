@@ -1,4 +1,4 @@
-import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {createSlice, current, type PayloadAction} from '@reduxjs/toolkit';
 import type {StorageLocation} from '../domain/media';
 import type {StoredFile} from '../domain/storageRules';
 import type {Volume} from '../services/fileStorage';
@@ -27,9 +27,10 @@ const initialState: StorageState = {
 const findVolume = (volumes: Volume[], location: StorageLocation) =>
   volumes.find(volume => volume.location === location);
 
-const omitFiles = (files: StoredFile[], uris: string[]) => {
+/** Reads through `current`, because Immer would create a proxy for each of thousands of files. */
+const omitSourceImages = (draft: StorageState, uris: string[]) => {
   const omittedUris = new Set(uris);
-  return files.filter(file => !omittedUris.has(file.uri));
+  return current(draft).sourceImages.filter(file => !omittedUris.has(file.uri));
 };
 
 export const storageSlice = createSlice({
@@ -42,10 +43,10 @@ export const storageSlice = createSlice({
     },
     addSourceImages: (state, {payload: files}: PayloadAction<StoredFile[]>) => {
       const uris = files.map(file => file.uri);
-      state.sourceImages = omitFiles(state.sourceImages, uris).concat(files);
+      state.sourceImages = omitSourceImages(state, uris).concat(files);
     },
     removeSourceImages: (state, {payload: uris}: PayloadAction<string[]>) => {
-      state.sourceImages = omitFiles(state.sourceImages, uris);
+      state.sourceImages = omitSourceImages(state, uris);
     },
     raiseSequenceNumber: (state, {payload}: PayloadAction<number>) => {
       state.lastSequenceNumber = Math.max(state.lastSequenceNumber, payload);

@@ -38,10 +38,12 @@ const deleteFileAndRecord =
       await jobRecords.remove(keyValueStore, job);
       dispatch(removeJob(id));
     }
+    if (storage === 'sd') {
+      // `deleteFile` also succeeds if the card is gone. A launch with the card repeats it.
+      await orphanMarkers.write(keyValueStore, {id, storage, uri});
+    }
     const path = selectItemPath(getState(), item);
     if (path === null) {
-      // The first launch with the card inserted deletes the file.
-      await orphanMarkers.write(keyValueStore, {id, storage, uri});
       await itemRecords.remove(keyValueStore, item);
     } else {
       await fileStorage.deleteFile(path);

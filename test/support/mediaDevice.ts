@@ -7,6 +7,8 @@ import {createFakePermissions} from '../../dev/permissions.fake';
 import {createFakeSharing} from '../../dev/sharing.fake';
 import {createFakeAppLifecycle} from '../../dev/system.fake';
 import {createFakeVideoExporter} from '../../dev/videoExporter.fake';
+import {getCollageDetails} from '../../domain/itemDetails';
+import {getMediaUri, getThumbUri} from '../../domain/mediaFiles';
 
 export const START_TIME_MS = Date.parse('2027-01-10T12:00:00Z');
 
@@ -110,4 +112,34 @@ export const failCalls = (service, method, matches = () => true) => {
   return () => {
     service[method] = callMethod;
   };
+};
+
+/** Stores `itemCount` photos with their thumbnails, in an order other than capture order. */
+export const seedItems = ({fileStorage, keyValueStore}, itemCount) => {
+  const bytes = new Uint8Array(1);
+  fileStorage.files.set('/internal/media', null);
+  fileStorage.files.set('/internal/thumbnails', null);
+  for (let index = 0; index < itemCount; index++) {
+    // 7919 is prime, so this visits every minute once.
+    const sequenceNumber =
+      START_TIME_MS - ((index * 7919) % itemCount) * 60_000;
+    const identity = {id: randomUUID(), sequenceNumber, type: 'photo'};
+    const item = {
+      ...getCollageDetails(false, sequenceNumber),
+      ...identity,
+      formatVersion: 1,
+      uri: getMediaUri(identity),
+      thumbUri: getThumbUri(identity.id),
+      width: 4032,
+      height: 3024,
+      durationMs: null,
+      exposure: {exposureTimeSeconds: 0.01, fNumber: 1.8, iso: 100},
+      favorite: false,
+      storage: 'internal',
+      sizeBytes: bytes.length,
+    };
+    keyValueStore.values.set(`media:${item.id}`, JSON.stringify(item));
+    fileStorage.files.set(`/internal/${item.uri}`, bytes);
+    fileStorage.files.set(`/internal/${item.thumbUri}`, bytes);
+  }
 };
