@@ -2,6 +2,7 @@ import type {Services} from '../services/services';
 import {setEvaluationTime} from '../store/access';
 import {refreshEntitlement} from '../store/billingThunks';
 import {startFeedbackQueue} from '../store/feedbackQueue';
+import {launchMedia, resumeMedia} from '../store/mediaLifecycle';
 import {refreshPermissions} from '../store/permissionThunks';
 import type {AppStore} from '../store/store';
 import {watchAccessExpiry} from '../store/watchAccessExpiry';
@@ -20,11 +21,13 @@ export const runLaunchTasks = (
 
   refreshDeviceState();
   watchAccessExpiry(store, clock);
+  dispatch(launchMedia());
   dispatch(startFeedbackQueue());
 
   appLifecycle.subscribe(isForeground => {
     if (isForeground) {
       refreshDeviceState();
+      dispatch(resumeMedia());
     }
   });
   networkStatus.subscribe(isConnected => {
