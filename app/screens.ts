@@ -1,7 +1,10 @@
 import type {ComponentType} from 'react';
 import type {ScreenName, ScreenParams} from '../services/screens';
+import {Licenses} from '../views/licenses/Licenses';
 import {Paywall} from '../views/paywall/Paywall';
+import {Privacy} from '../views/privacy/Privacy';
 import {Promotion} from '../views/promotion/Promotion';
+import {Settings} from '../views/settings/Settings';
 import {Welcome} from '../views/welcome/Welcome';
 
 type ScreenLoaders = {
@@ -12,5 +15,8 @@ type ScreenLoaders = {
 export const SCREEN_LOADERS: ScreenLoaders = {
   Paywall: () => Paywall,
   Promotion: () => Promotion,
+  Settings: () => Settings,
+  Privacy: () => Privacy,
+  Licenses: () => Licenses,
   Welcome: () => Welcome,
 };

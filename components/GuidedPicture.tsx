@@ -24,10 +24,10 @@ export const GuidedPicture = ({assetId, guideFraction}: Props) => {
   return (
     <View style={styles.picture}>
       <Image source={assetId} style={fillParent} />
+      <PictureFade />
       <Animated.View style={[styles.guide, sizeStyle]}>
         <GuideCorners />
       </Animated.View>
-      <PictureFade />
     </View>
   );
 };

@@ -12,12 +12,15 @@ export interface AccessState {
   entitlement: Entitlement | null;
   /** The clock time at which the selectors evaluate expiry. Not persisted. */
   evaluatedAtMs: number;
+  /** Whether a capture has told the user that their last period of access ended. */
+  hasAnnouncedExpiry: boolean;
 }
 
 const initialState: AccessState = {
   unlock: null,
   entitlement: null,
   evaluatedAtMs: 0,
+  hasAnnouncedExpiry: false,
 };
 
 export const accessSlice = createSlice({
@@ -31,9 +34,16 @@ export const accessSlice = createSlice({
     grantUnlock: (state, {payload: nowMs}: PayloadAction<number>) => {
       state.evaluatedAtMs = nowMs;
       state.unlock = createUnlock(nowMs);
+      state.hasAnnouncedExpiry = false;
     },
     setEntitlement: (state, action: PayloadAction<Entitlement>) => {
       state.entitlement = action.payload;
+      if (action.payload.active) {
+        state.hasAnnouncedExpiry = false;
+      }
+    },
+    markExpiryAnnounced: state => {
+      state.hasAnnouncedExpiry = true;
     },
   },
   selectors: {
@@ -47,8 +57,12 @@ export const accessSlice = createSlice({
   },
 });
 
-export const {setEvaluationTime, grantUnlock, setEntitlement} =
-  accessSlice.actions;
+export const {
+  setEvaluationTime,
+  grantUnlock,
+  setEntitlement,
+  markExpiryAnnounced,
+} = accessSlice.actions;
 export const {
   selectUnlock,
   selectEntitlement,

@@ -1,5 +1,6 @@
 import {shouldShowInterstitial} from '../domain/interstitial';
 import {grantUnlock, selectIsSubscriber} from './access';
+import {selectIsRecording} from './recording';
 import {selectSettings, updateSettings} from './settings';
 import type {AppThunk} from './thunk';
 import {withTimeout} from './withTimeout';
@@ -43,7 +44,7 @@ export const openGallery =
 
     const nowMs = clock.getNowMs();
     const isOnline = await networkStatus.isConnected();
-    const isRecording = false;
+    const isRecording = selectIsRecording(getState());
     if (
       !shouldShowInterstitial({
         galleryOpensSinceAd,

@@ -3,9 +3,13 @@ import {restrictToFreeTier, usesAdvancedFeature} from '../domain/access';
 import {isAdvancedFocalLength} from '../domain/focal';
 import type {CaptureSettings} from '../domain/renderParams';
 import {createMessages} from '../i18n/createMessages';
-import {selectHasAdvancedAccess, setEvaluationTime} from './access';
+import {
+  markExpiryAnnounced,
+  selectHasAdvancedAccess,
+  setEvaluationTime,
+} from './access';
 import type {RootState} from './rootReducer';
-import {selectSettings, updateSettings} from './settings';
+import {selectSettings} from './settings';
 import type {AppThunk} from './thunk';
 import {showToast} from './toasts';
 
@@ -35,23 +39,22 @@ export const selectCaptureSettings = createSelector(
   (chosen, hasAccess) => (hasAccess ? chosen : restrictToFreeTier(chosen)),
 );
 
-/**
- * Returns the settings for a capture that starts now. If access has ended, the
- * fallback replaces the stored choices, so its toast is shown once.
- */
+/** Returns the settings for a capture that starts now. The first capture after access ends says so. */
 export const resolveCaptureSettings =
   (): AppThunk<CaptureSettings> =>
   (dispatch, getState, {clock}) => {
     dispatch(setEvaluationTime(clock.getNowMs()));
-    const chosen = selectChosenCaptureSettings(getState());
-    const effective = selectCaptureSettings(getState());
-    if (!selectHasAdvancedAccess(getState()) && usesAdvancedFeature(chosen)) {
-      const {focalMm, color, hasWatermark} = effective;
-      dispatch(updateSettings({focalMm, ...color, watermark: hasWatermark}));
+    const state = getState();
+    const chosen = selectChosenCaptureSettings(state);
+    const effective = selectCaptureSettings(state);
+    const isRestricted =
+      !selectHasAdvancedAccess(state) && usesAdvancedFeature(chosen);
+    if (isRestricted && !state.access.hasAnnouncedExpiry) {
       const message = isAdvancedFocalLength(chosen.focalMm)
         ? messages.focalFallback
         : messages.lookFallback;
-      dispatch(showToast(message, {focalMm}));
+      dispatch(showToast(message, {focalMm: effective.focalMm}));
+      dispatch(markExpiryAnnounced());
     }
     return effective;
   };

@@ -39,6 +39,7 @@ export const SETTINGS_FIELD_SCHEMAS: Record<keyof Settings, Schema> = {
 
 export const ACCESS_FIELD_SCHEMAS: FieldSchemas<AccessState> = {
   unlock: object({expiresAt: timestampSchema}).nullable(),
+  hasAnnouncedExpiry: boolean(),
   entitlement: object({
     active: boolean().required(),
     plan: string().oneOf(PLAN_IDS).defined().nullable(),
