@@ -1,6 +1,7 @@
 import {PHONE_METRICS} from '../display.fake';
 import {useObservable} from '../useObservable';
 import {clearBrowserStorage} from './browserStorage';
+import {CameraDeviceControls} from './camera/CameraDeviceControls';
 import {Checkbox, Select} from './controls';
 import type {PhoneSize, PreviewDevice} from './previewDevice';
 
@@ -32,6 +33,7 @@ export const DeviceControls = ({device}: {device: PreviewDevice}) => {
   return (
     <aside aria-label="Device controls" onChange={notifyApp}>
       <h1>Device controls</h1>
+      <CameraDeviceControls camera={device.camera} />
       <fieldset>
         <legend>Account</legend>
         <label>

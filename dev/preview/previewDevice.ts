@@ -3,7 +3,6 @@ import {PHONE_METRICS, toLandscape} from '../display.fake';
 import {createCommonFakes} from '../fakeServices';
 import {createFakeImageCropper} from '../imageCropper.fake';
 import {createObservable} from '../observable';
-import {createFakeVideoExporter} from '../videoExporter.fake';
 import {
   createUriResolver,
   downloadFile,
@@ -11,6 +10,7 @@ import {
   persistObservables,
 } from './browserStorage';
 import {createPreviewCamera} from './camera/createPreviewCamera';
+import {createPreviewVideoExporter} from './camera/createPreviewVideoExporter';
 import {HtmlVideoPlayer} from './camera/HtmlVideoPlayer';
 import {createFakeNavigator} from './navigator.fake';
 
@@ -22,11 +22,11 @@ export const createPreviewDevice = async () => {
   const {fileStorage} = fakes;
   const device = {
     ...fakes,
-    camera: await createPreviewCamera(fileStorage, '/mountain_path.jpg'),
+    camera: await createPreviewCamera(fileStorage),
     fileStorage: {...fileStorage, toUri: createUriResolver(fileStorage)},
     imageCropper: createFakeImageCropper(),
     navigator: createFakeNavigator(),
-    videoExporter: createFakeVideoExporter(fileStorage),
+    videoExporter: createPreviewVideoExporter(fileStorage),
     VideoPlayer: HtmlVideoPlayer,
     fontScale: createObservable(1),
     phoneSize: createObservable<PhoneSize>('390x844'),

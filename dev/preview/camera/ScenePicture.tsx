@@ -1,6 +1,7 @@
-import {AlphaType, ColorType, Skia} from '@shopify/react-native-skia';
+import {Skia} from '@shopify/react-native-skia';
 import {useEffect, useMemo, useRef} from 'react';
 import {fitInside, type Size} from '../../../domain/geometry';
+import {getRgbaInfo} from '../../../imaging/surface';
 import type {PictureProps} from '../../camera/sensor';
 import {createContext} from './canvas';
 import {drawScene, type SceneView} from './drawScene';
@@ -21,12 +22,7 @@ const copyToSkia = (context: CanvasRenderingContext2D) => {
   const {width, height} = context.canvas;
   const {data} = context.getImageData(0, 0, width, height);
   return Skia.Image.MakeImage(
-    {
-      width,
-      height,
-      colorType: ColorType.RGBA_8888,
-      alphaType: AlphaType.Opaque,
-    },
+    getRgbaInfo({width, height}),
     Skia.Data.fromBytes(new Uint8Array(data.buffer)),
     width * 4,
   );

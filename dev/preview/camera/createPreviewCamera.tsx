@@ -6,6 +6,7 @@ import type {PictureProps, Sensor} from '../../camera/sensor';
 import type {FakeFileStorage} from '../../fileStorage.fake';
 import {createObservable} from '../../observable';
 import {useObservable} from '../../useObservable';
+import {addSensorExif} from './addSensorExif';
 import {createContext, encodeJpeg, recordCanvas} from './canvas';
 import {drawScene} from './drawScene';
 import {ScenePicture} from './ScenePicture';
@@ -17,23 +18,37 @@ const VIDEO_SIZE: Size = {width: 1080, height: 1920};
 const SWAY_AMPLITUDE_PX = 2;
 const SWAY_PERIOD_MS = 2000;
 
+const DEFAULT_SCENE_NAME = 'mountain_path';
+
+/** The files in dev/scenes, which the preview serves at its root. */
+export const SCENE_NAMES = [
+  'autumn_ridge',
+  'dandelions',
+  'dogs_at_window',
+  'fig_bowl',
+  'forest_stream',
+  'mountain_path',
+  'paint_brushes',
+  'sunset',
+  'wine_table',
+];
+
 interface Scene {
+  name: string;
   bitmap: ImageBitmap;
   /** When set, every photo is exactly these bytes. */
   sensorJpeg: Uint8Array | null;
 }
 
-export const createPreviewCamera = async (
-  fileStorage: FakeFileStorage,
-  initialSceneUrl: string,
-) => {
-  const fetchScene = async (url: string): Promise<Scene> => ({
-    bitmap: await createImageBitmap(await (await fetch(url)).blob()),
-    sensorJpeg: null,
-  });
+const fetchScene = async (name: string): Promise<Scene> => {
+  const response = await fetch(`/${name}.jpg`);
+  const bitmap = await createImageBitmap(await response.blob());
+  return {name, bitmap, sensorJpeg: null};
+};
 
+export const createPreviewCamera = async (fileStorage: FakeFileStorage) => {
   const state = createCameraState();
-  const scene = createObservable(await fetchScene(initialSceneUrl));
+  const scene = createObservable(await fetchScene(DEFAULT_SCENE_NAME));
   const frameSizes = {
     photo: createObservable(PHOTO_SIZE),
     video: createObservable(VIDEO_SIZE),
@@ -71,8 +86,9 @@ export const createPreviewCamera = async (
         return sensorJpeg;
       }
       const context = createUprightContext(PHOTO_SIZE);
-      drawScene(context, bitmap, getSceneView());
-      return encodeJpeg(context);
+      const view = getSceneView();
+      drawScene(context, bitmap, view);
+      return addSensorExif(await encodeJpeg(context), view.exposureEv);
     },
     startEncoder: () => {
       const context = createUprightContext(VIDEO_SIZE);
@@ -89,15 +105,17 @@ export const createPreviewCamera = async (
 
   return {
     ...createSimulatedCamera(state, sensor, fileStorage),
-    /** Shows the image at `url`, cropped to the sensor's aspect ratio. */
-    loadScene: async (url: string) => {
-      scene.set(await fetchScene(url));
+    scene,
+    /** Shows one of `SCENE_NAMES`, cropped to the sensor's aspect ratio. */
+    loadScene: async (name: string) => {
+      scene.set(await fetchScene(name));
       frameSizes.photo.set(PHOTO_SIZE);
     },
     /** Makes the JPEG the sensor's frame, unchanged. Rejects if it does not decode. */
-    loadSceneFile: async (file: Blob) => {
+    loadSceneFile: async (file: File) => {
       const bitmap = await createImageBitmap(file);
-      scene.set({bitmap, sensorJpeg: new Uint8Array(await file.arrayBuffer())});
+      const sensorJpeg = new Uint8Array(await file.arrayBuffer());
+      scene.set({name: file.name, bitmap, sensorJpeg});
       frameSizes.photo.set({width: bitmap.width, height: bitmap.height});
     },
   };
