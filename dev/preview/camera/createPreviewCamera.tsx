@@ -46,9 +46,16 @@ const fetchScene = async (name: string): Promise<Scene> => {
   return {name, bitmap, sensorJpeg: null};
 };
 
+const readSceneFile = async (file: File): Promise<Scene> => ({
+  name: file.name,
+  bitmap: await createImageBitmap(file),
+  sensorJpeg: new Uint8Array(await file.arrayBuffer()),
+});
+
 export const createPreviewCamera = async (fileStorage: FakeFileStorage) => {
   const state = createCameraState();
   const scene = createObservable(await fetchScene(DEFAULT_SCENE_NAME));
+  let sceneLoad = Promise.resolve();
   const frameSizes = {
     photo: createObservable(PHOTO_SIZE),
     video: createObservable(VIDEO_SIZE),
@@ -81,6 +88,7 @@ export const createPreviewCamera = async (fileStorage: FakeFileStorage) => {
     frameSizes,
     Picture,
     captureJpeg: async () => {
+      await sceneLoad;
       const {bitmap, sensorJpeg} = scene.get();
       if (sensorJpeg) {
         return sensorJpeg;
@@ -103,21 +111,24 @@ export const createPreviewCamera = async (fileStorage: FakeFileStorage) => {
     },
   };
 
+  const showScene = (nextScene: Promise<Scene>) => {
+    const shown = nextScene.then(({name, bitmap, sensorJpeg}) => {
+      scene.set({name, bitmap, sensorJpeg});
+      frameSizes.photo.set(
+        sensorJpeg ? {width: bitmap.width, height: bitmap.height} : PHOTO_SIZE,
+      );
+    });
+    sceneLoad = shown.catch(() => {});
+    return shown;
+  };
+
   return {
     ...createSimulatedCamera(state, sensor, fileStorage),
     scene,
     /** Shows one of `SCENE_NAMES`, cropped to the sensor's aspect ratio. */
-    loadScene: async (name: string) => {
-      scene.set(await fetchScene(name));
-      frameSizes.photo.set(PHOTO_SIZE);
-    },
+    loadScene: (name: string) => showScene(fetchScene(name)),
     /** Makes the JPEG the sensor's frame, unchanged. Rejects if it does not decode. */
-    loadSceneFile: async (file: File) => {
-      const bitmap = await createImageBitmap(file);
-      const sensorJpeg = new Uint8Array(await file.arrayBuffer());
-      scene.set({name: file.name, bitmap, sensorJpeg});
-      frameSizes.photo.set({width: bitmap.width, height: bitmap.height});
-    },
+    loadSceneFile: (file: File) => showScene(readSceneFile(file)),
   };
 };
 
