@@ -1,8 +1,10 @@
 import {
   FilterMode,
+  MipmapMode,
   type SkCanvas,
   type SkColorFilter,
   Skia,
+  type SkImage,
   type SkShader,
   TileMode,
 } from '@shopify/react-native-skia';
@@ -18,13 +20,15 @@ import {
 } from './colorStages';
 import {type Own, runWithDisposal} from './disposal';
 import {toStoredRect} from './orientation';
-import {getImageSize, getUprightSize, type SourceImage} from './sourceImage';
+import {getUprightSize, type SourceImage} from './sourceImage';
 
 interface RegionOptions {
   /** In pixels of the upright image. The default is all of it. */
   region?: Rect;
   /** The rectangle of the canvas that the rotated region fills. */
   destination: Rect;
+  /** False when each image pixel becomes one output pixel, which needs no filter or mipmaps. */
+  isScaled: boolean;
   color?: ColorSettings;
   /** The rotation and the adjustments apply. `region` already holds the crop. */
   edits?: EditValues;
@@ -51,8 +55,9 @@ const createColorFilter = (stages: Stage[], own: Own): SkColorFilter | null => {
 };
 
 const createShader = (
-  {image, mipmapMode}: SourceImage,
+  image: SkImage,
   stages: Stage[],
+  isScaled: boolean,
   own: Own,
 ): SkShader => {
   'worklet';
@@ -60,7 +65,7 @@ const createShader = (
     TileMode.Clamp,
     TileMode.Clamp,
     FilterMode.Linear,
-    mipmapMode,
+    isScaled ? MipmapMode.Nearest : MipmapMode.None,
   );
   return stages.reduce(
     (child, {effect, uniforms}) =>
@@ -69,33 +74,40 @@ const createShader = (
   );
 };
 
-/** Fills `rect` with the same rectangle of the stored pixels, passed through `stages`. */
+/** Fills `rect` with the same rectangle of `image`, passed through `stages`. */
 const drawStages = (
   canvas: SkCanvas,
-  source: SourceImage,
+  image: SkImage,
   rect: Rect,
   stages: Stage[],
+  isScaled: boolean,
 ) => {
   'worklet';
   runWithDisposal(own => {
     const paint = own(Skia.Paint());
     paint.setAntiAlias(false);
-    // Skia's built-in color filters are several times faster than a runtime shader.
-    if (stages.every(stage => stage.matrixEncoding)) {
-      paint.setColorFilter(createColorFilter(stages, own));
-      canvas.drawImageRectOptions(
-        source.image,
-        rect,
-        rect,
-        FilterMode.Linear,
-        source.mipmapMode,
-        paint,
-      );
-    } else {
-      paint.setShader(createShader(source, stages, own));
+    if (stages.some(stage => !stage.matrixEncoding)) {
+      paint.setShader(createShader(image, stages, isScaled, own));
       // A vignette or a steep curve would show bands in a clear sky.
       paint.setDither(true);
       canvas.drawRect(rect, paint);
+      return;
+    }
+    // Skia's built-in color filters are several times faster than a runtime shader.
+    paint.setColorFilter(createColorFilter(stages, own));
+    if (isScaled) {
+      // drawImageRectOptions ignores mipmaps, so it would alias.
+      paint.setShader(createShader(image, [], isScaled, own));
+      canvas.drawRect(rect, paint);
+    } else {
+      canvas.drawImageRectOptions(
+        image,
+        rect,
+        rect,
+        FilterMode.Nearest,
+        MipmapMode.None,
+        paint,
+      );
     }
   });
 };
@@ -109,7 +121,7 @@ export const drawRegion = (
   'worklet';
   const {destination, color = NEUTRAL_COLOR, edits = NEUTRAL_EDITS} = options;
   const region = options.region ?? {x: 0, y: 0, ...getUprightSize(source)};
-  const storedSize = getImageSize(source.image);
+  const {storedSize} = source;
   const storedRect = toStoredRect(region, storedSize, source.orientation);
   const rotatedSize = rotateSize(region, edits.rotation);
 
@@ -128,12 +140,13 @@ export const drawRegion = (
     -storedRect.x - storedRect.width / 2,
     -storedRect.y - storedRect.height / 2,
   );
-  drawStages(canvas, source, storedRect, [
+  const stages = [
     // Sharpness is first because it evaluates every earlier stage nine times.
     ...getSharpnessStages(edits.sharpness, storedSize),
     ...getConversionStages(source.isDisplayP3),
     ...getColorStages(color),
     ...getAdjustmentStages(edits, storedRect),
-  ]);
+  ];
+  drawStages(canvas, source.image, storedRect, stages, options.isScaled);
   canvas.restore();
 };

@@ -3,9 +3,10 @@ import type {
   PhotoRequest,
   RenderedPhoto,
 } from '../domain/renderRequests';
+import {getPhotoRegion} from './drawPhoto';
 import {insertExif} from './jpeg/encodeExif';
 import {EMPTY_EXIF} from './jpeg/exif';
-import {openJpeg} from './jpeg/openJpeg';
+import {omitRowsBelow, openJpeg} from './jpeg/openJpeg';
 import {createOutputExif, getExposure} from './jpeg/outputExif';
 import {
   renderCollage,
@@ -14,6 +15,7 @@ import {
   type RenderTask,
   renderThumbnail,
 } from './renderTasks';
+import {getUprightSize} from './sourceImage';
 
 /** Chooses the runtime and the backend of a task. */
 export type RunTask = <Input, Output>(
@@ -42,6 +44,7 @@ export const createSkiaPhotoRenderer = (
     renderPhoto: ({sourcePath, params, captureTime}: PhotoRequest) =>
       enqueue<RenderedPhoto>(async () => {
         const {source, exif} = await readJpeg(sourcePath);
+        omitRowsBelow(source, getPhotoRegion(getUprightSize(source), params));
         const photo = await runTask(renderPhoto, {source, params});
         const outputExif = createOutputExif(exif, {
           size: photo,
@@ -79,7 +82,7 @@ export const createSkiaPhotoRenderer = (
       enqueue(async () => {
         const {source} = await readJpeg(sourcePath);
         const image = await runTask(renderPreview, {source, maxSidePx});
-        return {image, sourceSize: source.uprightSize};
+        return {image, sourceSize: getUprightSize(source)};
       }),
   };
 };

@@ -1,7 +1,6 @@
 import {
   BlendMode,
   ImageFormat,
-  MipmapMode,
   type SkCanvas,
   Skia,
   type SkImage,
@@ -12,11 +11,10 @@ import type {CollageCell, CollageRequest} from '../domain/renderRequests';
 import {runWithDisposal} from './disposal';
 import {drawSourcePhoto} from './drawPhoto';
 import {drawRegion} from './drawRegion';
-import type {EncodedSource} from './jpeg/openJpeg';
 import {
-  decodeSource,
-  getImageSize,
-  type SourceImage,
+  drawDecoded,
+  type EncodedSource,
+  getUprightSize,
   wrapImage,
 } from './sourceImage';
 import {assertDrawn, type Backend, renderImage} from './surface';
@@ -53,20 +51,6 @@ const limitSize = ({width, height}: Size, maxSidePx: number): Size => {
   };
 };
 
-/** Keeps the decoded pixels only while `draw` runs. */
-const drawDecoded = (
-  encodedSource: EncodedSource,
-  mipmapMode: MipmapMode,
-  draw: (source: SourceImage) => void,
-) => {
-  'worklet';
-  runWithDisposal(own => {
-    const source = decodeSource(encodedSource, mipmapMode);
-    own(source.image);
-    draw(source);
-  });
-};
-
 const encodeJpeg = (image: SkImage, quality: number): string => {
   'worklet';
   const base64 = image.encodeToBase64(ImageFormat.JPEG, quality);
@@ -85,10 +69,10 @@ const renderAndEncode = (
   return runWithDisposal(own => {
     const image = own(renderImage(size, backend, draw));
     const jpegBase64 = encodeJpeg(image, PHOTO_QUALITY);
-    const thumbnailSize = limitSize(getImageSize(image), THUMBNAIL_MAX_SIDE_PX);
+    const thumbnailSize = limitSize(size, THUMBNAIL_MAX_SIDE_PX);
     const destination = {x: 0, y: 0, ...thumbnailSize};
     const thumbnail = renderImage(thumbnailSize, 'cpu', canvas =>
-      drawRegion(canvas, wrapImage(image), {destination}),
+      drawRegion(canvas, wrapImage(image), {destination, isScaled: true}),
     );
     const thumbnailBase64 = encodeJpeg(own(thumbnail), THUMBNAIL_QUALITY);
     return {...size, jpegBase64, thumbnailBase64};
@@ -100,10 +84,10 @@ export const renderPhoto: RenderTask<
   EncodedPhoto
 > = ({source, params}, backend) => {
   'worklet';
-  const size = getOutputSize(source.uprightSize, params);
+  const size = getOutputSize(getUprightSize(source), params);
   return renderAndEncode(size, backend, canvas => {
-    drawDecoded(source, MipmapMode.None, decodedSource =>
-      drawSourcePhoto(canvas, decodedSource, params),
+    drawDecoded(source, decodedSource =>
+      drawSourcePhoto(canvas, decodedSource, params, {isScaled: false}),
     );
     assertDrawn(canvas, {x: 0, y: 0, ...size});
   });
@@ -116,9 +100,13 @@ export const renderCollage: RenderTask<CollageInput, EncodedPhoto> = (
   'worklet';
   return renderAndEncode(size, backend, canvas => {
     cells.forEach(({source, crop, rect}) => {
-      const region = toPixelRect(crop, source.uprightSize);
-      drawDecoded(source, MipmapMode.Linear, decodedSource =>
-        drawRegion(canvas, decodedSource, {region, destination: rect}),
+      const region = toPixelRect(crop, getUprightSize(source));
+      drawDecoded(source, decodedSource =>
+        drawRegion(canvas, decodedSource, {
+          region,
+          destination: rect,
+          isScaled: true,
+        }),
       );
       // Reading a pixel also flushes the GPU, which releases the source's texture.
       assertDrawn(canvas, rect);
@@ -135,11 +123,11 @@ export const renderPreview: RenderTask<
   SkImage
 > = ({source, maxSidePx}, backend) => {
   'worklet';
-  const size = limitSize(source.uprightSize, maxSidePx);
+  const size = limitSize(getUprightSize(source), maxSidePx);
   const destination = {x: 0, y: 0, ...size};
   return renderImage(size, backend, canvas => {
-    drawDecoded(source, MipmapMode.Linear, decodedSource =>
-      drawRegion(canvas, decodedSource, {destination}),
+    drawDecoded(source, decodedSource =>
+      drawRegion(canvas, decodedSource, {destination, isScaled: true}),
     );
     assertDrawn(canvas, destination);
   });

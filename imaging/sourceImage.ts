@@ -1,49 +1,49 @@
-import {MipmapMode, Skia, type SkImage} from '@shopify/react-native-skia';
+import {Skia, type SkImage} from '@shopify/react-native-skia';
 import {rotateSize, type Size} from '../domain/geometry';
-import type {EncodedSource} from './jpeg/openJpeg';
+import {runWithDisposal} from './disposal';
 import {type Orientation, UPRIGHT} from './orientation';
 
-/** Pixels as they are stored. Drawing applies the orientation and the conversion to sRGB. */
-export interface SourceImage {
-  image: SkImage;
+/** How a file stores its pixels. Drawing applies the orientation and the conversion to sRGB. */
+export interface PixelLayout {
+  storedSize: Size;
   orientation: Orientation;
   isDisplayP3: boolean;
-  /** `None` for an image that is not scaled down: mipmaps take a third more memory. */
-  mipmapMode: MipmapMode;
 }
 
-export const getImageSize = (image: SkImage): Size => {
+export interface EncodedSource extends PixelLayout {
+  /** A JPEG in which the decoder finds neither an orientation nor a color profile. */
+  bytes: Uint8Array;
+}
+
+export interface SourceImage extends PixelLayout {
+  /** Can lack the last rows of `storedSize`: see `omitRowsBelow`. */
+  image: SkImage;
+}
+
+export const getUprightSize = (layout: PixelLayout): Size => {
   'worklet';
-  return {width: image.width(), height: image.height()};
+  return rotateSize(layout.storedSize, layout.orientation.rotation);
 };
 
-export const getUprightSize = ({image, orientation}: SourceImage): Size => {
-  'worklet';
-  return rotateSize(getImageSize(image), orientation.rotation);
-};
-
-/** `image` is upright and sRGB, and can be drawn at any scale. */
+/** `image` is upright and sRGB. */
 export const wrapImage = (image: SkImage): SourceImage => {
   'worklet';
-  return {
-    image,
-    orientation: UPRIGHT,
-    isDisplayP3: false,
-    mipmapMode: MipmapMode.Linear,
-  };
+  const storedSize = {width: image.width(), height: image.height()};
+  return {image, storedSize, orientation: UPRIGHT, isDisplayP3: false};
 };
 
-/** The caller disposes `image`. */
-export const decodeSource = (
-  {bytes, orientation, isDisplayP3}: EncodedSource,
-  mipmapMode: MipmapMode,
-): SourceImage => {
+/** Calls `draw` with the decoded `source`, and frees its pixels afterwards. */
+export const drawDecoded = (
+  {bytes, ...layout}: EncodedSource,
+  draw: (source: SourceImage) => void,
+): void => {
   'worklet';
-  const data = Skia.Data.fromBytes(bytes);
-  const image = Skia.Image.MakeImageFromEncoded(data);
-  data.dispose();
-  if (!image) {
-    throw new Error(`JPEG of ${bytes.length} bytes cannot be decoded`);
-  }
-  return {image, orientation, isDisplayP3, mipmapMode};
+  runWithDisposal(own => {
+    const data = own(Skia.Data.fromBytes(bytes));
+    const image = Skia.Image.MakeImageFromEncoded(data);
+    if (!image) {
+      throw new Error(`JPEG of ${bytes.length} bytes cannot be decoded`);
+    }
+    draw({...layout, image: own(image)});
+  });
 };

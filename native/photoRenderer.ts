@@ -31,6 +31,21 @@ const runOnBackends = <Input, Output>(
   return {errorMessage};
 };
 
+/**
+ * A Skia canvas has no `dispose` and keeps its surface alive until it is collected.
+ * The render runtime allocates too little for that to happen between two photos.
+ */
+const runAndCollect = <Input, Output>(
+  task: RenderTask<Input, Output>,
+  input: Input,
+  backends: Backend[],
+): TaskResult<Output> => {
+  'worklet';
+  const result = runOnBackends(task, input, backends);
+  (globalThis as {gc?: () => void}).gc?.();
+  return result;
+};
+
 /** iOS rejects GPU work from an app in the background. */
 const getBackends = (): Backend[] =>
   Platform.OS === 'ios' && AppState.currentState !== 'active'
@@ -51,7 +66,7 @@ export const createPhotoRenderer = (
       runtime ??= createWorkletRuntime({name: 'photoRenderer'});
       return await runOnRuntimeAsync(
         runtime,
-        runOnBackends<Input, Output>,
+        runAndCollect<Input, Output>,
         task,
         input,
         getBackends(),

@@ -1,6 +1,7 @@
-import {rotateSize, type Size} from '../../domain/geometry';
+import type {Rect, Size} from '../../domain/geometry';
 import {MAX_IMAGE_SIDE_PX} from '../../domain/imageLimits';
-import {type Orientation, parseExifOrientation} from '../orientation';
+import {parseExifOrientation, toStoredRect} from '../orientation';
+import type {EncodedSource} from '../sourceImage';
 import {decodeExif} from './decodeExif';
 import {
   EMPTY_EXIF,
@@ -16,6 +17,7 @@ import {
   findPayloads,
   readSegments,
   readStoredSize,
+  writeStoredHeight,
 } from './segments';
 
 const ICC_IDENTIFIER = 'ICC_PROFILE\0';
@@ -23,13 +25,8 @@ const ICC_IDENTIFIER = 'ICC_PROFILE\0';
 /** The identifier, the chunk's index and the chunk count. */
 const ICC_HEADER_BYTE_COUNT = ICC_IDENTIFIER.length + 2;
 
-export interface EncodedSource {
-  /** A JPEG in which the decoder finds neither an orientation nor a color profile. */
-  bytes: Uint8Array;
-  uprightSize: Size;
-  orientation: Orientation;
-  isDisplayP3: boolean;
-}
+/** Covers the reach of chroma upsampling and of the sharpness kernel. */
+const ROW_MARGIN_PX = 32;
 
 const assertSupportedSize = ({width, height}: Size) => {
   if (width === 0 || height === 0) {
@@ -68,6 +65,19 @@ export const openJpeg = (
   // and it converts no color on a phone, whose surfaces are untagged.
   [...exifPayloads, ...iccPayloads].forEach(payload => payload.fill(0, 0, 1));
 
-  const uprightSize = rotateSize(storedSize, orientation.rotation);
-  return {source: {bytes, uprightSize, orientation, isDisplayP3}, exif};
+  return {source: {bytes, storedSize, orientation, isDisplayP3}, exif};
+};
+
+/**
+ * Shortens the image in `source.bytes` to the rows that `uprightRegion` needs.
+ * Skia cannot decode a region, but it stops at the height in the frame header.
+ */
+export const omitRowsBelow = (
+  source: EncodedSource,
+  uprightRegion: Rect,
+): void => {
+  const {bytes, storedSize, orientation} = source;
+  const {y, height} = toStoredRect(uprightRegion, storedSize, orientation);
+  const rowCount = Math.min(storedSize.height, y + height + ROW_MARGIN_PX);
+  writeStoredHeight(readSegments(bytes), rowCount);
 };

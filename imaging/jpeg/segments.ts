@@ -10,6 +10,8 @@ const SOS_MARKER = 0xda;
 
 /** Baseline, extended and progressive: the frame types that Skia decodes. */
 const SOF_MARKERS = [0xc0, 0xc1, 0xc2];
+const FRAME_HEIGHT_OFFSET = 1;
+const FRAME_WIDTH_OFFSET = 3;
 
 export interface Segment {
   marker: number;
@@ -66,11 +68,21 @@ export const findPayloads = (
         decodeLatin1(payload.subarray(0, identifier.length)) === identifier,
     );
 
-export const readStoredSize = (segments: Segment[]): Size => {
+const getFrameHeader = (segments: Segment[]): DataView => {
   const frame = segments.find(({marker}) => SOF_MARKERS.includes(marker));
-  if (!frame || frame.payload.length < 5) {
+  if (!frame || frame.payload.length < FRAME_WIDTH_OFFSET + 2) {
     throw new Error('JPEG has no baseline or progressive frame header');
   }
-  const view = createView(frame.payload);
-  return {width: view.getUint16(3), height: view.getUint16(1)};
+  return createView(frame.payload);
 };
+
+export const readStoredSize = (segments: Segment[]): Size => {
+  const header = getFrameHeader(segments);
+  return {
+    width: header.getUint16(FRAME_WIDTH_OFFSET),
+    height: header.getUint16(FRAME_HEIGHT_OFFSET),
+  };
+};
+
+export const writeStoredHeight = (segments: Segment[], height: number): void =>
+  getFrameHeader(segments).setUint16(FRAME_HEIGHT_OFFSET, height);
