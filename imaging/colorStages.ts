@@ -35,7 +35,7 @@ const DISPLAY_P3_TO_SRGB_MATRIX = [
 ];
 
 /** The length of the RGB offset of a tint at amount 100. */
-const MAX_TINT_OFFSET = 0.2;
+const MAX_TINT_OFFSET = 0.17;
 
 /** Relative to the long side of the image, so that a downscaled preview matches the file. */
 const SHARPNESS_RADIUS_FRACTION = 1 / 1400;

@@ -122,7 +122,9 @@ uniform float warmth;
 
 float3 transform(float3 color, float2 position) {
   float luma = getLuma(color);
-  color *= 1.0 + warmth * float3(0.14, -0.01, -0.2);
+  // Fading the shift towards white avoids a hard edge around clipped highlights.
+  float headroom = 1.0 - pow(luma, 5.0);
+  color *= 1.0 + warmth * headroom * float3(0.13, -0.01, -0.18);
   return fitGamut(luma + (color - getLuma(color)) * (1.0 + saturation));
 }`);
 

@@ -30,7 +30,7 @@ const SIGNATURE_WIDTH = WORDMARK_X + WORDMARK_SIZE.width;
 
 /** A dark outline keeps the white signature legible on a white photo. */
 const OUTLINE_WIDTH = 70;
-const OUTLINE_OPACITY = 0.55;
+const OUTLINE_OPACITY = 0.75;
 
 const parsePath = (svgPath: string): SkPath => {
   const path = Skia.Path.MakeFromSVGString(svgPath);
