@@ -1,0 +1,47 @@
+import path from 'node:path';
+import {PLATFORMS, readText} from './projectFiles';
+
+const APIS_THAT_HERMES_LACKS =
+  /\.(toSorted|isSubsetOf|isSupersetOf|symmetricDifference)\(|\b(Object|Map)\.groupBy\b|\bArray\.fromAsync\b|\bPromise\.withResolvers\b|\bIntl\.(Locale|ListFormat|RelativeTimeFormat|DisplayNames|Segmenter|DurationFormat)\b|\b(formatList|formatRelativeTime|formatDisplayName|formatNumberToParts|formatDateTimeRange)\(|\.(keys|values|entries)\(\)\.(map|filter|find|some|every|reduce|toArray|forEach)\(/;
+
+/** Reads the output of `npm run bundle`. */
+const listModules = platform => {
+  const {sources, sourcesContent} = JSON.parse(
+    readText(`build/bundles/${platform}/index.js.map`),
+  );
+  return sources.map((source, index) => ({
+    path: path.relative('.', source).replaceAll(path.sep, '/'),
+    source: sourcesContent[index],
+  }));
+};
+
+describe.each(PLATFORMS)('the %s release bundle', platform => {
+  const modules = listModules(platform);
+  const listPaths = pattern =>
+    modules.map(module => module.path).filter(file => pattern.test(file));
+
+  it('contains the app and its native services', () => {
+    expect(listPaths(/^(app\/startApp|native\/services)\.tsx?$/)).toHaveLength(
+      2,
+    );
+  });
+
+  it('contains no development, test or server code', () => {
+    expect(listPaths(/^(dev|test|server)\/|\.(fake|test)\.tsx?$/)).toEqual([]);
+  });
+
+  it('contains no browser renderer', () => {
+    expect(
+      listPaths(/^node_modules\/(react-native-web|react-dom|canvaskit-wasm)\//),
+    ).toEqual([]);
+  });
+
+  it('has no app module that calls an API that Hermes lacks', () => {
+    const offendingPaths = modules
+      .filter(module => !module.path.startsWith('node_modules/'))
+      .filter(module => APIS_THAT_HERMES_LACKS.test(module.source))
+      .map(module => module.path);
+
+    expect(offendingPaths).toEqual([]);
+  });
+});
