@@ -24,8 +24,12 @@ module.exports = {
   ],
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.tsx'],
   testMatch: ['**/*.test.{ts,tsx}'],
-  // The server has its own runner: `npm run test:server`.
-  testPathIgnorePatterns: ['/node_modules/', '<rootDir>/server/'],
+  // These have their own runners: `npm run test:server` and `npm run test:native`.
+  testPathIgnorePatterns: [
+    '/node_modules/',
+    '<rootDir>/server/',
+    '<rootDir>/test/native/',
+  ],
   transformIgnorePatterns: [
     `node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`,
   ],

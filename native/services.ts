@@ -12,6 +12,7 @@ import {createNavigator} from './navigator';
 import {permissions} from './permissions';
 import {createPhotoRenderer} from './photoRenderer';
 import {createPromotionAds} from './promotionAds';
+import {SafeAreaProvider} from './SafeAreaProvider';
 import {sharing} from './sharing';
 import {
   appLifecycle,
@@ -49,6 +50,7 @@ export const createNativeServices = (): Services => {
     networkStatus: createNetworkStatus(),
     permissions,
     photoRenderer,
+    SafeAreaProvider,
     sharing,
     videoExporter: createVideoExporter(fileStorage, photoRenderer),
     VideoPlayer,
