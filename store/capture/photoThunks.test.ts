@@ -1,3 +1,4 @@
+import {createTestJpeg} from '../../test/support/images';
 import {
   launchApp,
   MAIN_LENS,
@@ -46,6 +47,22 @@ it('saves a record with the settings of the shutter press', async () => {
     sizeBytes: device.fileStorage.files.get(app.getPath(item)).length,
     watermarked: true,
   });
+});
+
+it('restores the size and exposure of a rendered photo after a relaunch', async () => {
+  device = createDevice({hasRealRenderer: true});
+  const exif = {IFD2: {ISOSpeedRatings: '400'}};
+  device.camera.sensorJpeg.set(
+    await createTestJpeg({width: 400, height: 300, exif}),
+  );
+  const app = await launchApp(device);
+  await app.takePhoto({focalMm: 50});
+
+  const nextApp = await app.relaunch();
+
+  expect(nextApp.getItems()).toMatchObject([
+    {width: 192, height: 144, exposure: {iso: 400, fNumber: null}},
+  ]);
 });
 
 it('stores the source image and the job before any rendering', async () => {

@@ -1,4 +1,3 @@
-import {createFakePhotoRenderer} from '../../dev/photoRenderer.fake';
 import {NEUTRAL_COLOR} from '../../domain/color';
 import {NEUTRAL_EDITS} from '../../domain/edits';
 import {createTestJpeg} from '../../test/support/images';
@@ -30,7 +29,7 @@ const readItemBytes = item => device.fileStorage.files.get(app.getPath(item));
 const readRequest = item => readJsonFile(device, app.getPath(item));
 
 it('gives an 85 mm capture changed to 35 mm the bytes of a 35 mm capture', async () => {
-  device = createDevice({createRenderer: createFakePhotoRenderer});
+  device = createDevice({hasRealRenderer: true});
   device.camera.sensorJpeg.set(await createTestJpeg({width: 160, height: 120}));
   app = await launchApp(device);
   const telephoto = await app.takePhoto({focalMm: 85, ...MONO});

@@ -1,14 +1,7 @@
 import {randomUUID} from 'node:crypto';
-import {createFakeCamera} from '../../dev/camera.fake';
-import {createFakeDeviceGallery} from '../../dev/deviceGallery.fake';
-import {createFakeFileStorage} from '../../dev/fileStorage.fake';
-import {createFakeKeyValueStore} from '../../dev/keyValueStore.fake';
-import {createFakePermissions} from '../../dev/permissions.fake';
-import {createFakeSharing} from '../../dev/sharing.fake';
-import {createFakeAppLifecycle} from '../../dev/system.fake';
-import {createFakeVideoExporter} from '../../dev/videoExporter.fake';
 import {getCollageDetails} from '../../domain/itemDetails';
 import {getMediaUri, getThumbUri} from '../../domain/mediaFiles';
+import {createTestServices} from './services';
 
 export const START_TIME_MS = Date.parse('2027-01-10T12:00:00Z');
 
@@ -49,29 +42,14 @@ const createManualClock = () => {
   };
 };
 
-/** The services that the media thunks use. They outlive the app that `startApp` runs on them. */
-export const createDevice = ({
-  files = new Map(),
-  values = new Map(),
-  internalRootPath = '/internal',
-  createRenderer = createJsonRenderer,
-} = {}) => {
-  const clock = createManualClock();
-  const fileStorage = createFakeFileStorage({files, internalRootPath});
-  return {
-    appLifecycle: createFakeAppLifecycle(),
-    camera: createFakeCamera(fileStorage, clock),
-    clock,
-    createUuid: randomUUID,
-    deviceGallery: createFakeDeviceGallery(fileStorage),
-    fileStorage,
-    imageCropper: {clearCache: async () => {}},
-    keyValueStore: createFakeKeyValueStore(values),
-    permissions: createFakePermissions(),
-    photoRenderer: createRenderer(fileStorage),
-    sharing: createFakeSharing(fileStorage),
-    videoExporter: createFakeVideoExporter(fileStorage),
-  };
+/** Returns services that outlive the app processes that `startApp` runs on them. */
+export const createDevice = ({hasRealRenderer = false, ...storedData} = {}) => {
+  const services = createTestServices(storedData);
+  Object.assign(services.clock, createManualClock());
+  if (!hasRealRenderer) {
+    services.photoRenderer = createJsonRenderer(services.fileStorage);
+  }
+  return services;
 };
 
 /** Returns the paths of the files under `directoryPath`, sorted. */
