@@ -1,5 +1,6 @@
 import type {ComponentType} from 'react';
 import type {ScreenName, ScreenParams} from '../services/screens';
+import {Feedback} from '../views/feedback/Feedback';
 import {Licenses} from '../views/licenses/Licenses';
 import {Paywall} from '../views/paywall/Paywall';
 import {Privacy} from '../views/privacy/Privacy';
@@ -13,6 +14,7 @@ type ScreenLoaders = {
 
 // Metro's inline requires evaluate a screen's module when its loader is first called.
 export const SCREEN_LOADERS: ScreenLoaders = {
+  Feedback: () => Feedback,
   Paywall: () => Paywall,
   Promotion: () => Promotion,
   Settings: () => Settings,

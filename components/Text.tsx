@@ -7,7 +7,7 @@ interface Props extends TextProps {
 }
 
 // Running text follows the system font size further than text inside controls.
-const MAX_BODY_FONT_SCALE = 2;
+export const MAX_BODY_FONT_SCALE = 2;
 export const MAX_CONTROL_FONT_SCALE = 1.3;
 
 export const Text = ({

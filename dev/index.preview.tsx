@@ -3,6 +3,7 @@ import 'expo';
 import {createRoot} from 'react-dom/client';
 import {startApp} from '../app/startApp';
 import {createPromotionAds} from '../native/promotionAds';
+import {createFeedbackClient} from '../services/feedbackClient';
 import type {Services} from '../services/services';
 import {DeviceControls} from './preview/DeviceControls';
 import {PhoneFrame} from './preview/PhoneFrame';
@@ -10,6 +11,7 @@ import {createPreviewDevice} from './preview/previewDevice';
 
 const startPreview = async () => {
   const device = await createPreviewDevice();
+  const {feedbackUrl} = await (await fetch('/preview-config.json')).json();
   const releaseAds = createPromotionAds(device.navigator);
   const selectAds = () =>
     device.usesReleaseAds.get() ? releaseAds : device.ads;
@@ -20,7 +22,7 @@ const startPreview = async () => {
       showRewarded: () => selectAds().showRewarded(),
       showInterstitial: () => selectAds().showInterstitial(),
     },
-    feedbackClient: null,
+    feedbackClient: feedbackUrl ? createFeedbackClient(feedbackUrl) : null,
   };
   const store = await startApp(services);
 

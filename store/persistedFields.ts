@@ -1,6 +1,7 @@
 import {boolean, number, object, type Schema, string} from 'yup';
 import {PLAN_IDS} from '../domain/access';
 import {MOOD_IDS} from '../domain/color';
+import {FEEDBACK_CATEGORIES, type FeedbackFormValues} from '../domain/feedback';
 import {FOCAL_LOOKS} from '../domain/focal';
 import {FLASH_MODES, type Settings} from '../domain/settings';
 import type {AccessState} from './access';
@@ -52,4 +53,10 @@ export const STORAGE_FIELD_SCHEMAS: FieldSchemas<StorageState> = {
   wasCardMounted: boolean(),
   lastSequenceNumber: number().integer().min(0),
   hasRequestedDeviceGallery: boolean(),
+};
+
+export const FEEDBACK_FORM_FIELD_SCHEMAS: FieldSchemas<FeedbackFormValues> = {
+  category: string().oneOf(FEEDBACK_CATEGORIES),
+  text: string(),
+  includeDiagnostics: boolean(),
 };

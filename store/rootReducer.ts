@@ -2,11 +2,13 @@ import {combineReducers} from '@reduxjs/toolkit';
 import type {KeyValueStore} from '../services/keyValueStore';
 import {accessSlice} from './access';
 import {feedbackSlice} from './feedback';
+import {feedbackFormSlice} from './feedbackForm';
 import {jobsSlice} from './jobs';
 import {mediaSlice} from './media';
 import {permissionsSlice} from './permissions';
 import {
   ACCESS_FIELD_SCHEMAS,
+  FEEDBACK_FORM_FIELD_SCHEMAS,
   SETTINGS_FIELD_SCHEMAS,
   STORAGE_FIELD_SCHEMAS,
 } from './persistedFields';
@@ -21,6 +23,11 @@ export const createRootReducer = (keyValueStore: KeyValueStore) =>
     access: persistSlice(accessSlice, ACCESS_FIELD_SCHEMAS, keyValueStore),
 
     feedback: feedbackSlice.reducer,
+    feedbackForm: persistSlice(
+      feedbackFormSlice,
+      FEEDBACK_FORM_FIELD_SCHEMAS,
+      keyValueStore,
+    ),
     jobs: jobsSlice.reducer,
     media: mediaSlice.reducer,
     permissions: permissionsSlice.reducer,

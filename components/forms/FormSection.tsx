@@ -1,7 +1,7 @@
 import {Children, type PropsWithChildren} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {colors, radii, spacing} from '../../helpers/theme';
-import {Text} from '../Text';
+import {FieldLabel} from './FieldLabel';
 
 /** A titled card whose children are separated by hairlines. */
 export const FormSection = ({
@@ -9,13 +9,7 @@ export const FormSection = ({
   children,
 }: PropsWithChildren<{title: string}>) => (
   <View>
-    <Text
-      role="heading"
-      variant="overline"
-      color="textSecondary"
-      style={styles.title}>
-      {title}
-    </Text>
+    <FieldLabel label={title} />
     <View style={styles.card}>
       {Children.toArray(children).map((child, index) => (
         <View key={index}>
@@ -28,7 +22,6 @@ export const FormSection = ({
 );
 
 const styles = StyleSheet.create({
-  title: {marginBottom: spacing.sm, marginHorizontal: spacing.lg},
   card: {borderRadius: radii.card, backgroundColor: colors.sheet},
   separator: {
     height: 1,

@@ -2,6 +2,7 @@ const path = require('node:path');
 const Metro = require('metro');
 const serveStatic = require('serve-static');
 const {WebSocketServer} = require('ws');
+const {startFeedbackProxy} = require('./feedbackProxy');
 const metroConfig = require('./metro.config');
 
 const HOST = '127.0.0.1';
@@ -24,18 +25,20 @@ const reporter = {
 };
 
 const startPreview = async () => {
-  await Metro.runServer(
+  const feedbackProxy = await startFeedbackProxy();
+  const {httpServer} = await Metro.runServer(
     {...metroConfig, reporter, server: {...metroConfig.server, port}},
     {
       host: HOST,
       // Expo's development runtime connects here and logs an error if it cannot.
       websocketEndpoints: {'/message': new WebSocketServer({noServer: true})},
-      unstable_extraMiddleware: STATIC_DIRECTORIES.map(directory =>
-        serveStatic(directory),
-      ),
+      unstable_extraMiddleware: [
+        feedbackProxy,
+        ...STATIC_DIRECTORIES.map(directory => serveStatic(directory)),
+      ],
     },
   );
-  console.log(`Sixprime preview: http://${HOST}:${port}`);
+  console.log(`Sixprime preview: http://${HOST}:${httpServer.address().port}`);
 };
 
 startPreview();
