@@ -5,9 +5,13 @@ import type {Locale} from 'date-fns';
 import {enGB} from 'date-fns/locale/en-GB';
 import {enUS} from 'date-fns/locale/en-US';
 
-/** The text is English everywhere. The locale selects number, date and time formats. */
+/**
+ * The text is English everywhere. The locale selects date and time formats, and
+ * 'en' stands for British ones: the polyfill needs `Intl.Locale`, which Hermes
+ * lacks, to match 'en-GB'.
+ */
 export const selectLocale = (deviceLocale: string): string =>
-  deviceLocale.startsWith('en-US') ? 'en-US' : 'en-GB';
+  deviceLocale.startsWith('en-US') ? 'en-US' : 'en';
 
 export const getDateLocale = (locale: string): Locale =>
   locale === 'en-US' ? enUS : enGB;
