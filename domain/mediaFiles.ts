@@ -40,7 +40,7 @@ export const getRecordingUri = (id: string): string =>
 export const getSourceImageUri = (id: string, capturedAtMs: number): string =>
   `${SOURCE_DIRECTORY}/${padTimestamp(capturedAtMs)}_${id}.jpg`;
 
-export const getFileName = (path: string): string =>
+const getFileName = (path: string): string =>
   path.slice(path.lastIndexOf('/') + 1);
 
 export const getDirectoryPath = (path: string): string =>

@@ -6,7 +6,7 @@ import {
 import type {CaptureJob} from '../domain/captureJob';
 
 /** `capturing`: the source file is incomplete. `saved`: the item is in the library. */
-export type JobStatus = 'capturing' | 'pending' | 'saved' | 'failed';
+type JobStatus = 'capturing' | 'pending' | 'saved' | 'failed';
 
 export interface QueuedJob extends CaptureJob {
   status: JobStatus;

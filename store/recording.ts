@@ -1,7 +1,7 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {CaptureSettings} from '../domain/renderParams';
 
-export type RecordingPhase = 'idle' | 'starting' | 'recording' | 'stopping';
+type RecordingPhase = 'idle' | 'starting' | 'recording' | 'stopping';
 
 interface RecordingState {
   phase: RecordingPhase;

@@ -11,7 +11,7 @@ import {type NewItem, saveItem, saveRenderedPhoto} from '../library/saveItem';
 import type {AppThunk} from '../thunk';
 
 /** The outcomes other than `saved` are final: another attempt would not change them. */
-export type SaveOutcome = 'saved' | 'damaged' | 'nothingRecorded';
+type SaveOutcome = 'saved' | 'damaged' | 'nothingRecorded';
 
 const getNewItem = (job: CaptureJob): NewItem => ({
   id: job.id,

@@ -23,7 +23,7 @@ import {requirePath} from './selectors';
 import {refreshVolumes} from './storageThunks';
 import {writeThumbnail} from './thumbnails';
 
-export type ItemIdentity = Pick<MediaItem, 'id' | 'sequenceNumber'>;
+type ItemIdentity = Pick<MediaItem, 'id' | 'sequenceNumber'>;
 
 /** `storage` is the preferred volume. */
 export type NewItem = ItemDetails &
@@ -35,7 +35,7 @@ type ContentInfo = Pick<
   'width' | 'height' | 'durationMs' | 'exposure'
 >;
 
-export interface ItemContent {
+interface ItemContent {
   /** Writes the whole file at `path`, which does not exist, and describes it. */
   writeFile(path: string): Promise<ContentInfo>;
   thumbnailBase64?: string;

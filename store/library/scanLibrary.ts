@@ -19,7 +19,7 @@ import {
 } from './records';
 
 /** Null if the volume is not mounted or the listing failed. */
-export type Listing = StoredFile[] | null;
+type Listing = StoredFile[] | null;
 
 export interface LibraryScan {
   items: ReadResult<MediaItem>;
