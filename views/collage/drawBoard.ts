@@ -1,0 +1,81 @@
+import {PaintStyle, type SkCanvas, Skia, type SkImage} from '@shopify/react-native-skia';
+import {type CellLayout, findCellIndex, MAX_COLLAGE_SIZE} from '../../domain/collage';
+import {type Point, type Rect, toPixelRect} from '../../domain/geometry';
+import {colors} from '../../helpers/theme';
+import {runWithDisposal} from '../../imaging/disposal';
+import {drawRegion} from '../../imaging/drawRegion';
+import {getImageSize, wrapImage} from '../../imaging/sourceImage';
+import {drawWatermark} from '../../imaging/watermark';
+
+export const BACKGROUND_COLOR = colors.text;
+
+export interface CellDrag {
+  cellIndex: number;
+  /** The finger, in pixels of `MAX_COLLAGE_SIZE`. */
+  point: Point;
+}
+
+export interface Board {
+  /** By source index. */
+  images: SkImage[];
+  /** At `MAX_COLLAGE_SIZE`. */
+  layout: CellLayout[];
+  /** Points per pixel of the layout. */
+  scale: number;
+  hasWatermark: boolean;
+  drag: CellDrag | null;
+}
+
+/** In pixels of the layout. */
+const LIFTED_MAX_SIDE = 1300;
+const OUTLINE_WIDTH = 32;
+
+const drawCell = (canvas: SkCanvas, images: SkImage[], {sourceIndex, crop}: CellLayout, destination: Rect) => {
+  'worklet';
+  const image = images[sourceIndex];
+  const region = toPixelRect(crop, getImageSize(image));
+  drawRegion(canvas, wrapImage(image), {region, destination});
+};
+
+const drawBox = (canvas: SkCanvas, rect: Rect, color: string, style: PaintStyle) => {
+  'worklet';
+  runWithDisposal(own => {
+    const paint = own(Skia.Paint());
+    paint.setColor(Skia.Color(color));
+    paint.setStyle(style);
+    paint.setStrokeWidth(OUTLINE_WIDTH);
+    canvas.drawRect(rect, paint);
+  });
+};
+
+/** Dims the cell that is dragged, outlines the cell under the finger, and lifts the photo. */
+const drawDrag = (canvas: SkCanvas, {images, layout}: Board, {cellIndex, point}: CellDrag) => {
+  'worklet';
+  const cell = layout[cellIndex];
+  drawBox(canvas, cell.rect, colors.scrim, PaintStyle.Fill);
+  const targetIndex = findCellIndex(layout, point);
+  if (targetIndex !== -1 && targetIndex !== cellIndex) {
+    drawBox(canvas, layout[targetIndex].rect, colors.accentTint, PaintStyle.Fill);
+    drawBox(canvas, layout[targetIndex].rect, colors.accent, PaintStyle.Stroke);
+  }
+  const scale = LIFTED_MAX_SIDE / Math.max(cell.rect.width, cell.rect.height);
+  const width = cell.rect.width * scale;
+  const height = cell.rect.height * scale;
+  const liftedRect = {x: point.x - width / 2, y: point.y - height / 2, width, height};
+  drawCell(canvas, images, cell, liftedRect);
+  drawBox(canvas, liftedRect, BACKGROUND_COLOR, PaintStyle.Stroke);
+};
+
+export const drawBoard = (canvas: SkCanvas, board: Board): void => {
+  'worklet';
+  const {images, layout, scale, hasWatermark, drag} = board;
+  canvas.drawColor(Skia.Color(BACKGROUND_COLOR));
+  canvas.scale(scale, scale);
+  layout.forEach(cell => drawCell(canvas, images, cell, cell.rect));
+  if (hasWatermark) {
+    drawWatermark(canvas, {x: 0, y: 0, ...MAX_COLLAGE_SIZE});
+  }
+  if (drag) {
+    drawDrag(canvas, board, drag);
+  }
+};

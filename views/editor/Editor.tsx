@@ -1,0 +1,27 @@
+import {useMemo, useState} from 'react';
+import {useIntl} from 'react-intl';
+import {useStore} from 'react-redux';
+import {PendingScreen} from '../../components/editing/PendingScreen';
+import {usePreviewImages} from '../../helpers/usePreviewImages';
+import type {ScreenParams} from '../../services/screens';
+import {selectEditorSource} from '../../store/library/selectors';
+import type {RootState} from '../../store/rootReducer';
+import {messages} from './messages';
+import {PhotoEditor} from './PhotoEditor';
+
+/** Leaves 1024 px in a 135 mm crop, and halves the memory of a 48 MP source. */
+const PREVIEW_MAX_SIDE_PX = 5760;
+
+export const Editor = ({itemId, initialTab}: ScreenParams['Editor']) => {
+  const {formatMessage} = useIntl();
+  const store = useStore<RootState>();
+  const [source] = useState(() => selectEditorSource(store.getState(), itemId));
+  const paths = useMemo(() => source && [source.sourcePath], [source]);
+  const previews = usePreviewImages(paths, PREVIEW_MAX_SIDE_PX);
+
+  return source && Array.isArray(previews) ? (
+    <PhotoEditor source={source} preview={previews[0]} initialTab={initialTab} />
+  ) : (
+    <PendingScreen title={formatMessage(messages.title)} isLoading={previews === 'loading'} photoCount={1} />
+  );
+};
