@@ -8,7 +8,7 @@ import {
   START_TIME_MS,
   suspendCalls,
 } from '../../test/support/mediaDevice';
-import {grantUnlock, setEntitlement} from '../access';
+import {grantUnlock} from '../access';
 import {selectThumbnailPath} from '../library/selectors';
 import {selectIsRecording, selectRecordingStartedAtMs} from '../recording';
 import {updateSettings} from '../settings';
@@ -83,7 +83,7 @@ it('leaves no job when the camera fails to start', async () => {
 });
 
 it('keeps the settings of the start when the unlock expires during the recording', async () => {
-  app.dispatch(setEntitlement(null));
+  app.endSubscription();
   app.dispatch(grantUnlock(START_TIME_MS));
 
   const item = await app.recordVideo({focalMm: 85}, 31 * 60_000);

@@ -7,7 +7,6 @@ import {
   failCalls,
   readJsonFile,
 } from '../../test/support/mediaDevice';
-import {setEntitlement} from '../access';
 import {updateSettings} from '../settings';
 import {selectEditorSource} from './selectors';
 import {removeAllSourceImages} from './storageThunks';
@@ -105,7 +104,7 @@ describe('without a source image', () => {
 
 it('keeps the watermark of a photo after access has ended', async () => {
   const original = await app.takePhoto({watermark: true});
-  app.dispatch(setEntitlement(null));
+  app.endSubscription();
 
   const edit = await app.editPhoto(original);
 

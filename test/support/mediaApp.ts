@@ -116,6 +116,8 @@ export const startApp = async device => {
       app.terminate();
       return launchApp(device);
     },
+    endSubscription: () =>
+      dispatch(setEntitlement({...SUBSCRIPTION, active: false, plan: null})),
     pressShutter: (settings = {}) => {
       dispatch(updateSettings(settings));
       return dispatch(capturePhoto(controls, MAIN_LENS, 'off'));
