@@ -4,8 +4,8 @@ import {runWithDisposal} from './disposal';
 import {drawColoredImage} from './drawPhoto';
 import {getRgbaInfo, renderImage} from './surface';
 
-/** The number of lattice points on each axis of a LUT. */
-export const LUT_SIZE = 33;
+/** Lattice points per axis: every fifth 8-bit level. The usual 33 is up to 4/255 off near clipping. */
+export const LUT_SIZE = 52;
 
 const LATTICE_SIZE = {width: LUT_SIZE ** 2, height: LUT_SIZE};
 
@@ -14,7 +14,7 @@ type Channel = 'red' | 'blue';
 const createIdentityLattice = (fastestChannel: Channel): Uint8Array => {
   const pixels = new Uint8Array(4 * LUT_SIZE ** 3).fill(255);
   const getLevel = (index: number) =>
-    Math.round(((Math.floor(index) % LUT_SIZE) * 255) / (LUT_SIZE - 1));
+    (Math.floor(index) % LUT_SIZE) * (255 / (LUT_SIZE - 1));
   const fastestOffset = fastestChannel === 'red' ? 0 : 2;
   for (let index = 0; index < LUT_SIZE ** 3; index++) {
     pixels[4 * index + fastestOffset] = getLevel(index);

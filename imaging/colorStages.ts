@@ -24,6 +24,8 @@ export interface Stage {
   uniforms: number[];
   /** Set when `uniforms` is a 4×5 color matrix, to the encoding that it applies in. */
   matrixEncoding?: 'gamma' | 'linear';
+  /** A vignette or a steep curve would show bands in a clear sky. */
+  needsDither?: boolean;
 }
 
 // prettier-ignore
@@ -38,7 +40,7 @@ const DISPLAY_P3_TO_SRGB_MATRIX = [
 const MAX_TINT_OFFSET = 0.17;
 
 /** Relative to the long side of the image, so that a downscaled preview matches the file. */
-const SHARPNESS_RADIUS_FRACTION = 1 / 1400;
+const SHARPNESS_RADIUS_FRACTION = 1 / 1000;
 
 export const getConversionStages = (isDisplayP3: boolean): Stage[] => {
   'worklet';
@@ -108,7 +110,9 @@ const getSliderStages = (
 ): Stage[] => {
   'worklet';
   const uniforms = [...sliderValues.map(value => value / 100), ...geometry];
-  return sliderValues.some(value => value !== 0) ? [{effect, uniforms}] : [];
+  return sliderValues.some(value => value !== 0)
+    ? [{effect, uniforms, needsDither: true}]
+    : [];
 };
 
 export const getSharpnessStages = (

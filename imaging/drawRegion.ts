@@ -88,8 +88,7 @@ const drawStages = (
     paint.setAntiAlias(false);
     if (stages.some(stage => !stage.matrixEncoding)) {
       paint.setShader(createShader(image, stages, isScaled, own));
-      // A vignette or a steep curve would show bands in a clear sky.
-      paint.setDither(true);
+      paint.setDither(stages.some(stage => stage.needsDither));
       canvas.drawRect(rect, paint);
       return;
     }

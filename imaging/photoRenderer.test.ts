@@ -97,6 +97,17 @@ describe('renderPhoto', () => {
     expect(decoder).toHaveBeenCalledTimes(1);
   });
 
+  it('averages fine detail in the thumbnail, without aliasing', async () => {
+    const getColor = x => Array(3).fill(255 * (Math.floor(x * 2500) % 2));
+    const source = await createTestJpeg({width: 2500, height: 40, getColor});
+
+    const photo = await renderJpeg(source);
+
+    const thumbnail = await readPixels(photo.thumbnailBase64);
+    const gray = createPixels(576, 9, () => [128, 128, 128]);
+    expect(getMeanError(thumbnail, gray)).toBeLessThan(3);
+  });
+
   it('encodes at quality 95', async () => {
     const photo = await renderJpeg(await createTestJpeg());
 

@@ -74,7 +74,7 @@ uniform float3 highlightOffset;
 float3 transform(float3 color, float2 position) {
   float light = getLuma(color);
   float dark = 1.0 - light;
-  return fitGamut(color + light * dark * (
+  return saturate(color + light * dark * (
     12.2 * dark * dark * dark * shadowOffset +
     16.0 * light * dark * midOffset +
     12.2 * light * light * light * highlightOffset));
@@ -147,7 +147,7 @@ float3 transform(float3 color, float2 position) {
     direction = 0.70711 * float2(direction.x - direction.y, direction.x + direction.y);
   }
   float3 blurred = sum / 9.0;
-  float target = luma + 2.0 * sharpness * (luma - getLuma(blurred));
+  float target = luma + 1.2 * sharpness * (luma - getLuma(blurred));
   return sharpness > 0.0
     ? fitGamut(color - luma + clamp(target, range.x - 0.015, range.y + 0.015))
     : mix(color, blurred, -sharpness);

@@ -1,14 +1,12 @@
 import {Skia} from '@shopify/react-native-skia';
 import {AppState, Platform} from 'react-native';
 import {createWorkletRuntime, runOnRuntimeAsync} from 'react-native-worklets';
-import {ADJUSTMENT_NAMES} from '../domain/edits';
-import {FULL_CROP} from '../domain/geometry';
 import {createTestJpeg} from '../test/support/images';
 import {
-  CAPTURE_TIME,
-  createGrade,
+  createCollageRequest,
   createPhotoRequest,
   createRenderer,
+  EVERY_STAGE,
   takePixels,
 } from '../test/support/rendering';
 import {runOnIsolatedRuntime} from '../test/support/workletRuntime';
@@ -19,33 +17,10 @@ jest.mock('react-native-worklets', () => ({
   runOnRuntimeAsync: jest.fn(),
 }));
 
-const REQUEST_WITH_EVERY_STAGE = createPhotoRequest({
-  focalMm: 35,
-  hasWatermark: true,
-  color: {
-    moodId: 'tealOrange',
-    moodIntensity: 70,
-    grade: createGrade({mid: {hue: 200, amount: 40}}),
-  },
-  edits: {
-    ...Object.fromEntries(ADJUSTMENT_NAMES.map(name => [name, 30])),
-    rotation: 90,
-  },
-});
-
-const COLLAGE_REQUEST = {
-  size: {width: 100, height: 80},
-  cells: [
-    {
-      sourcePath: 'source',
-      crop: FULL_CROP,
-      rect: {x: 10, y: 10, width: 80, height: 60},
-    },
-  ],
-  backgroundColor: '#ffffff',
-  hasWatermark: true,
-  captureTime: CAPTURE_TIME,
-};
+const COLLAGE_REQUEST = createCollageRequest(
+  {width: 100, height: 80},
+  {source: {x: 10, y: 10, width: 80, height: 60}},
+);
 
 let renderer;
 let referenceRenderer;
@@ -69,7 +44,7 @@ const getRuntimeResult = () =>
 
 describe('on the worklet runtime', () => {
   it.each([
-    ['renderPhoto', REQUEST_WITH_EVERY_STAGE],
+    ['renderPhoto', createPhotoRequest(EVERY_STAGE)],
     ['renderPhoto', createPhotoRequest({color: {moodIntensity: 50}})],
     ['renderCollage', COLLAGE_REQUEST],
     ['renderThumbnail', 'source'],

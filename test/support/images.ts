@@ -117,3 +117,23 @@ export const getMeanError = (actual, expected) => {
   );
   return sum / actual.data.length;
 };
+
+/** Resolves with a photograph from dev/scenes, resized to fill `width`×`height`. */
+export const readScene = (name, width, height) =>
+  readSharpPixels(
+    sharp(`${__dirname}/../../dev/scenes/${name}.jpg`).resize(width, height),
+  );
+
+export const getLuma = ([red, green, blue]) =>
+  0.2126 * red + 0.7152 * green + 0.0722 * blue;
+
+/** Returns the HSV hue in degrees. */
+export const getHue = ([red, green, blue]) => {
+  const radians = Math.atan2(
+    Math.sqrt(3) * (green - blue),
+    2 * red - green - blue,
+  );
+  return ((radians * 180) / Math.PI + 360) % 360;
+};
+
+export const getChroma = color => Math.max(...color) - Math.min(...color);

@@ -1,10 +1,12 @@
 import {Skia} from '@shopify/react-native-skia';
 import {createFakePhotoRenderer} from '../../dev/photoRenderer.fake';
 import {NEUTRAL_COLOR} from '../../domain/color';
-import {NEUTRAL_EDITS} from '../../domain/edits';
+import {ADJUSTMENT_NAMES, NEUTRAL_EDITS} from '../../domain/edits';
+import {FULL_CROP} from '../../domain/geometry';
 import {getOutputSize} from '../../domain/renderParams';
 import {drawPhoto} from '../../imaging/drawPhoto';
 import {getRgbaInfo, renderImage} from '../../imaging/surface';
+import {createPixels, getColorAt} from './images';
 
 export const CAPTURE_TIME = {
   epochMs: Date.parse('2027-01-10T12:30:45.678Z'),
@@ -70,3 +72,38 @@ export const drawPixels = (pixels, overrides) => {
   image.dispose();
   return takePixels(output);
 };
+
+/** Returns the color that `drawPhoto` makes of a flat `color`. */
+export const drawColor = (color, overrides) =>
+  getColorAt(
+    drawPixels(
+      createPixels(1, 1, () => color),
+      overrides,
+    ),
+    0,
+    0,
+  );
+
+/** Values that make every stage of the render path run. */
+export const EVERY_STAGE = {
+  hasWatermark: true,
+  color: {
+    moodId: 'tealOrange',
+    moodIntensity: 70,
+    grade: createGrade({mid: {hue: 200, amount: 40}}),
+  },
+  edits: Object.fromEntries(ADJUSTMENT_NAMES.map(name => [name, 30])),
+};
+
+/** A white collage of whole sources, each in the rectangle given for its path. */
+export const createCollageRequest = (size, rectsByPath) => ({
+  size,
+  cells: Object.entries(rectsByPath).map(([sourcePath, rect]) => ({
+    sourcePath,
+    crop: FULL_CROP,
+    rect,
+  })),
+  backgroundColor: '#ffffff',
+  hasWatermark: false,
+  captureTime: CAPTURE_TIME,
+});

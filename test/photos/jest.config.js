@@ -1,0 +1,8 @@
+const baseConfig = require('../../jest.config');
+
+module.exports = {
+  ...baseConfig,
+  rootDir: '../..',
+  testMatch: ['<rootDir>/test/photos/*.check.ts'],
+  testTimeout: 10 * 60_000,
+};
