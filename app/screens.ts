@@ -1,5 +1,6 @@
 import type {ComponentType} from 'react';
 import type {ScreenName, ScreenParams} from '../services/screens';
+import {Camera} from '../views/camera/Camera';
 import {Feedback} from '../views/feedback/Feedback';
 import {Licenses} from '../views/licenses/Licenses';
 import {Paywall} from '../views/paywall/Paywall';
@@ -14,6 +15,7 @@ type ScreenLoaders = {
 
 // Metro's inline requires evaluate a screen's module when its loader is first called.
 export const SCREEN_LOADERS: ScreenLoaders = {
+  Camera: () => Camera,
   Feedback: () => Feedback,
   Paywall: () => Paywall,
   Promotion: () => Promotion,

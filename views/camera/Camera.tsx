@@ -1,0 +1,99 @@
+import {useEffect} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {UnlockSheet} from '../../components/unlock/UnlockSheet';
+import {useScreen} from '../../helpers/screen';
+import {useLayoutSize} from '../../helpers/useLayoutSize';
+import {useAppDispatch} from '../../store/hooks';
+import {refreshStorage} from '../../store/library/storageThunks';
+import {CameraBanner} from './CameraBanner';
+import {CameraProblem} from './CameraProblem';
+import {ColorPanel} from './color/ColorPanel';
+import {BottomControls} from './controls/BottomControls';
+import {TopControls} from './controls/TopControls';
+import {useCameraDevice} from './useCameraDevice';
+import {useLiveColor} from './useLiveColor';
+import {useLook} from './useLook';
+import {useShutter} from './useShutter';
+import {Viewfinder} from './viewfinder/Viewfinder';
+
+export const Camera = () => {
+  const insets = useSafeAreaInsets();
+  const dispatch = useAppDispatch();
+  const {isVisible} = useScreen();
+  const device = useCameraDevice();
+  const look = useLook();
+  const liveColor = useLiveColor(device, look);
+  const shutter = useShutter(device);
+  const controlsLayout = useLayoutSize();
+  const panelLayout = useLayoutSize();
+
+  useEffect(() => {
+    if (isVisible) {
+      dispatch(refreshStorage());
+    }
+  }, [dispatch, isVisible]);
+
+  const {colorTab, unlockFeature} = look;
+  const isSheetOpen = colorTab !== null || unlockFeature !== null;
+  const coveredHeight =
+    colorTab && panelLayout.size && controlsLayout.size
+      ? panelLayout.size.height - controlsLayout.size.height
+      : 0;
+
+  return (
+    <View style={styles.fill}>
+      <View
+        aria-hidden={isSheetOpen}
+        style={[styles.fill, {paddingTop: insets.top}]}>
+        <TopControls
+          device={device}
+          isRecording={shutter.isRecording}
+          onUnlockPress={() => look.setUnlockFeature({kind: 'all'})}
+        />
+        <View style={styles.fill}>
+          {device.hasPermission && (
+            <Viewfinder
+              device={device}
+              look={look}
+              liveColor={liveColor}
+              blinkOpacity={shutter.blinkOpacity}
+              coveredHeight={coveredHeight}
+            />
+          )}
+          <CameraProblem state={device.state} onRetry={device.retry} />
+          <CameraBanner
+            isHidden={isSheetOpen || shutter.isRecording || device.hasProblem}
+            isVideoSilent={device.mode === 'video' && !device.hasAudio}
+            isLiveColorUnavailable={liveColor.isUnavailable}
+          />
+        </View>
+        <BottomControls
+          device={device}
+          look={look}
+          shutter={shutter}
+          onLayout={controlsLayout.onLayout}
+        />
+      </View>
+      {colorTab && !unlockFeature && (
+        <ColorPanel
+          look={look}
+          liveColor={liveColor}
+          lens={device.lens}
+          onLayout={panelLayout.onLayout}
+        />
+      )}
+      {unlockFeature && (
+        <UnlockSheet
+          feature={unlockFeature}
+          onUnlock={() => look.applyFeature(unlockFeature)}
+          onClose={() => look.setUnlockFeature(null)}
+        />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+});

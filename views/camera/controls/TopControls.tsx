@@ -1,0 +1,66 @@
+import {useIntl} from 'react-intl';
+import {StyleSheet, View} from 'react-native';
+import {useServices} from '../../../helpers/services';
+import {spacing, TOP_BAR_HEIGHT} from '../../../helpers/theme';
+import {selectIsSubscriber, selectUnlock} from '../../../store/access';
+import {useAppDispatch, useAppSelector} from '../../../store/hooks';
+import {selectSettings, updateSettings} from '../../../store/settings';
+import {messages} from '../messages';
+import type {CameraDevice} from '../useCameraDevice';
+import {FlashButton} from './FlashButton';
+import {GlyphButton} from './GlyphButton';
+import {RecordingTimer, UnlockPill} from './StatusPills';
+
+interface Props {
+  device: CameraDevice;
+  isRecording: boolean;
+  onUnlockPress(): void;
+}
+
+export const TopControls = ({device, isRecording, onUnlockPress}: Props) => {
+  const {formatMessage} = useIntl();
+  const {navigator} = useServices();
+  const dispatch = useAppDispatch();
+  const hasGrid = useAppSelector(state => selectSettings(state).grid);
+  const hasTimedAccess = useAppSelector(
+    state => selectUnlock(state) !== null && !selectIsSubscriber(state),
+  );
+
+  return (
+    <View style={styles.bar}>
+      <View style={styles.side}>
+        <FlashButton device={device} />
+        <GlyphButton
+          role="switch"
+          aria-checked={hasGrid}
+          icon="thirdsGrid"
+          color={hasGrid ? 'accent' : 'text'}
+          label={formatMessage(messages.grid)}
+          disabled={device.hasProblem}
+          onPress={() => dispatch(updateSettings({grid: !hasGrid}))}
+        />
+      </View>
+      {isRecording && <RecordingTimer />}
+      {!isRecording && hasTimedAccess && <UnlockPill onPress={onUnlockPress} />}
+      <View style={[styles.side, styles.endSide]}>
+        <GlyphButton
+          icon="setting"
+          label={formatMessage(messages.settings)}
+          disabled={isRecording}
+          onPress={() => navigator.push('Settings', {})}
+        />
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  bar: {
+    height: TOP_BAR_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.sm,
+  },
+  side: {flex: 1, flexDirection: 'row'},
+  endSide: {justifyContent: 'flex-end'},
+});
