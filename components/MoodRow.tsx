@@ -1,12 +1,7 @@
-import {
-  Canvas,
-  createPicture,
-  Picture,
-  type SkImage,
-} from '@shopify/react-native-skia';
+import type {SkCanvas, SkImage} from '@shopify/react-native-skia';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
-import {type DerivedValue, useDerivedValue} from 'react-native-reanimated';
+import type {DerivedValue} from 'react-native-reanimated';
 import {MOOD_IDS, type MoodId} from '../domain/color';
 import {type CropRect, FULL_CROP} from '../domain/geometry';
 import {commonMessages, moodMessages} from '../helpers/messages';
@@ -18,9 +13,9 @@ import {
   spacing,
 } from '../helpers/theme';
 import {useLayoutSize} from '../helpers/useLayoutSize';
-import {usePictureDisposal} from '../helpers/usePictureDisposal';
 import {drawSwatch} from '../imaging/drawSwatch';
 import {Icon} from './icons/Icon';
+import {LiveCanvas} from './LiveCanvas';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
@@ -39,36 +34,29 @@ interface SwatchesProps {
 const Swatches = ({image, crop = FULL_CROP}: SwatchesProps) => {
   const {size, onLayout} = useLayoutSize();
   const cellWidth = (size?.width ?? 0) / MOOD_IDS.length;
-  const picture = useDerivedValue(() => {
-    const currentImage = image.get();
-    return createPicture(canvas => {
-      if (currentImage) {
-        MOOD_IDS.forEach((moodId, index) => {
-          const x = (index + 0.5) * cellWidth - SWATCH_SIZE / 2;
-          drawSwatch(canvas, currentImage, {
-            moodId,
-            crop,
-            destination: {
-              x,
-              y: RING_INSET,
-              width: SWATCH_SIZE,
-              height: SWATCH_SIZE,
-            },
-            cornerRadius: radii.thumbnail,
-          });
+  const draw = (canvas: SkCanvas, currentImage: SkImage | null) => {
+    'worklet';
+    if (currentImage) {
+      MOOD_IDS.forEach((moodId, index) => {
+        const x = (index + 0.5) * cellWidth - SWATCH_SIZE / 2;
+        drawSwatch(canvas, currentImage, {
+          moodId,
+          crop,
+          destination: {
+            x,
+            y: RING_INSET,
+            width: SWATCH_SIZE,
+            height: SWATCH_SIZE,
+          },
+          cornerRadius: radii.thumbnail,
         });
-      }
-    });
-  });
-  usePictureDisposal(picture);
+      });
+    }
+  };
 
   return (
     <View onLayout={onLayout} style={styles.swatches}>
-      {size && (
-        <Canvas colorSpace="srgb" style={fillParent}>
-          <Picture picture={picture} />
-        </Canvas>
-      )}
+      {size && <LiveCanvas input={image} draw={draw} style={fillParent} />}
     </View>
   );
 };

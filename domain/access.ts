@@ -19,7 +19,7 @@ export const PLAN_MONTH_COUNTS: Record<PlanId, number> = {
 export type AdvancedFeature =
   | {kind: 'focal'; focalMm: number}
   | {kind: 'mood'; moodId: MoodId}
-  | {kind: 'grade' | 'watermark'};
+  | {kind: 'grade' | 'watermark' | 'all'};
 
 export interface Unlock {
   /** One unlock covers every advanced feature. */

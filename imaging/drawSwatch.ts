@@ -36,6 +36,7 @@ export const drawSwatch = (
   drawRegion(canvas, source, {
     region: {...fitted, x: cropRect.x + fitted.x, y: cropRect.y + fitted.y},
     destination,
+    isScaled: true,
     color: {moodId, moodIntensity: 100, grade: null},
   });
   canvas.restore();

@@ -6,6 +6,7 @@ export const messages = createMessages('unlock', {
   moodTitle: 'Shoot in {mood}',
   gradeTitle: 'Grade your colour',
   watermarkTitle: 'Sign your photos',
+  allTitle: 'Every lens, every look',
   offerBody:
     'One unlock opens 50, 85 and 135 mm, three more moods, colour grading and the watermark.',
   watchAd: 'Watch ad to unlock for 30 min',
