@@ -1,10 +1,9 @@
-import {createFakePhotoRenderer} from '../../dev/photoRenderer.fake';
 import {launchApp} from './mediaApp';
 import {createDevice} from './mediaDevice';
 
 /** Launches the media store with the real renderer, and `sensorJpeg` as every frame of the camera. */
 export const launchPhotoApp = async sensorJpeg => {
-  const device = createDevice({createRenderer: createFakePhotoRenderer});
+  const device = createDevice({hasRealRenderer: true});
   device.camera.sensorJpeg.set(new Uint8Array(sensorJpeg));
   const app = await launchApp(device);
   return {
