@@ -1,6 +1,8 @@
 import type {ComponentType} from 'react';
 import type {ScreenName, ScreenParams} from '../services/screens';
 import {Camera} from '../views/camera/Camera';
+import {Collage} from '../views/collage/Collage';
+import {Editor} from '../views/editor/Editor';
 import {Feedback} from '../views/feedback/Feedback';
 import {Licenses} from '../views/licenses/Licenses';
 import {Paywall} from '../views/paywall/Paywall';
@@ -16,6 +18,8 @@ type ScreenLoaders = {
 // Metro's inline requires evaluate a screen's module when its loader is first called.
 export const SCREEN_LOADERS: ScreenLoaders = {
   Camera: () => Camera,
+  Collage: () => Collage,
+  Editor: () => Editor,
   Feedback: () => Feedback,
   Paywall: () => Paywall,
   Promotion: () => Promotion,

@@ -1,6 +1,12 @@
 import {COLLAGE_TEMPLATES, type CollageTemplate} from './collageTemplates';
 import {reshapeCrop} from './crop';
-import {type CropRect, FULL_CROP, type Point, type Rect, type Size} from './geometry';
+import {
+  type CropRect,
+  FULL_CROP,
+  type Point,
+  type Rect,
+  type Size,
+} from './geometry';
 
 export interface CollagePhoto {
   /** The index of the photo in the selection. */
@@ -37,28 +43,49 @@ export const MAX_COLLAGE_SPACING = 24;
 const SPACING_UNITS_PER_WIDTH = 350;
 
 /** Returns the start and length of a span, with a whole gap before it and after it. */
-const getSpan = (startFraction: number, lengthFraction: number, totalPx: number, gapPx: number) => {
+const getSpan = (
+  startFraction: number,
+  lengthFraction: number,
+  totalPx: number,
+  gapPx: number,
+) => {
   'worklet';
   // The epsilon rounds a boundary the same way for the cells on both of its sides.
-  const toPixels = (fraction: number) => Math.round(fraction * (totalPx - gapPx) + 1e-6);
+  const toPixels = (fraction: number) =>
+    Math.round(fraction * (totalPx - gapPx) + 1e-6);
   const start = toPixels(startFraction) + gapPx;
   return {start, length: toPixels(startFraction + lengthFraction) - start};
 };
 
 /** Returns `cell` in whole pixels of `size`. The margin equals the gap between cells. */
-export const getCellRect = (cell: CropRect, size: Size, gapPx: number): Rect => {
+export const getCellRect = (
+  cell: CropRect,
+  size: Size,
+  gapPx: number,
+): Rect => {
   'worklet';
   const column = getSpan(cell.x, cell.w, size.width, gapPx);
   const row = getSpan(cell.y, cell.h, size.height, gapPx);
-  return {x: column.start, y: row.start, width: column.length, height: row.length};
+  return {
+    x: column.start,
+    y: row.start,
+    width: column.length,
+    height: row.length,
+  };
 };
 
-export const getCollageLayout = ({template, spacing, photos}: CollageDesign, size: Size): CellLayout[] => {
+export const getCollageLayout = (
+  {template, spacing, photos}: CollageDesign,
+  size: Size,
+): CellLayout[] => {
   'worklet';
   const gapPx = Math.round((spacing * size.width) / SPACING_UNITS_PER_WIDTH);
   return photos.map((photo, index) => {
     const rect = getCellRect(template.cells[index], size, gapPx);
-    const crop = reshapeCrop(photo.crop, {imageSize: photo.size, aspectRatio: rect.width / rect.height});
+    const crop = reshapeCrop(photo.crop, {
+      imageSize: photo.size,
+      aspectRatio: rect.width / rect.height,
+    });
     return {sourceIndex: photo.sourceIndex, rect, crop};
   });
 };
@@ -66,7 +93,8 @@ export const getCollageLayout = ({template, spacing, photos}: CollageDesign, siz
 /** Returns `MAX_COLLAGE_SIZE`, or the largest size at which one photo is not upscaled. */
 export const getCollageSize = (design: CollageDesign): Size => {
   const nativeScales = getCollageLayout(design, MAX_COLLAGE_SIZE).map(
-    ({crop, rect}, index) => (crop.w * design.photos[index].size.width) / rect.width,
+    ({crop, rect}, index) =>
+      (crop.w * design.photos[index].size.width) / rect.width,
   );
   const scale = Math.min(1, Math.max(...nativeScales));
   return {
@@ -80,29 +108,53 @@ export const findCellIndex = (layout: CellLayout[], point: Point): number => {
   'worklet';
   return layout.findIndex(
     ({rect}) =>
-      point.x >= rect.x && point.x < rect.x + rect.width && point.y >= rect.y && point.y < rect.y + rect.height,
+      point.x >= rect.x &&
+      point.x < rect.x + rect.width &&
+      point.y >= rect.y &&
+      point.y < rect.y + rect.height,
   );
 };
 
-export const swapPhotos = (design: CollageDesign, firstIndex: number, secondIndex: number): CollageDesign => {
+export const swapPhotos = (
+  design: CollageDesign,
+  firstIndex: number,
+  secondIndex: number,
+): CollageDesign => {
   const photos = [...design.photos];
   photos[firstIndex] = design.photos[secondIndex];
   photos[secondIndex] = design.photos[firstIndex];
   return {...design, photos};
 };
 
-export const applyPhotoCrop = (design: CollageDesign, sourceIndex: number, crop: CropRect): CollageDesign => ({
+export const applyPhotoCrop = (
+  design: CollageDesign,
+  sourceIndex: number,
+  crop: CropRect,
+): CollageDesign => ({
   ...design,
-  photos: design.photos.map(photo => (photo.sourceIndex === sourceIndex ? {...photo, crop} : photo)),
+  photos: design.photos.map(photo =>
+    photo.sourceIndex === sourceIndex ? {...photo, crop} : photo,
+  ),
 });
 
 export const createCollageDesign = (photoSizes: Size[]): CollageDesign => ({
   template: COLLAGE_TEMPLATES[photoSizes.length][0],
   spacing: DEFAULT_COLLAGE_SPACING,
-  photos: photoSizes.map((size, sourceIndex) => ({sourceIndex, size, crop: FULL_CROP})),
+  photos: photoSizes.map((size, sourceIndex) => ({
+    sourceIndex,
+    size,
+    crop: FULL_CROP,
+  })),
 });
 
-export const hasCollageChanges = ({template, spacing, photos}: CollageDesign): boolean =>
+export const hasCollageChanges = ({
+  template,
+  spacing,
+  photos,
+}: CollageDesign): boolean =>
   template.id !== COLLAGE_TEMPLATES[photos.length][0].id ||
   spacing !== DEFAULT_COLLAGE_SPACING ||
-  photos.some(({sourceIndex, crop}, index) => sourceIndex !== index || crop.w < 1 || crop.h < 1);
+  photos.some(
+    ({sourceIndex, crop}, index) =>
+      sourceIndex !== index || crop.w < 1 || crop.h < 1,
+  );

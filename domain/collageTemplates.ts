@@ -1,6 +1,13 @@
 import type {CropRect} from './geometry';
 
-export type CollageTemplateId = 'grid' | 'rows' | 'columns' | 'largeLeft' | 'largeTop' | 'mosaic' | 'largeCorner';
+export type CollageTemplateId =
+  | 'grid'
+  | 'rows'
+  | 'columns'
+  | 'largeLeft'
+  | 'largeTop'
+  | 'mosaic'
+  | 'largeCorner';
 
 export interface CollageTemplate {
   id: CollageTemplateId;
@@ -9,8 +16,12 @@ export interface CollageTemplate {
 }
 
 /** Stacks rows of `cellCounts[i]` equal cells. `weights` are the relative heights of the rows. */
-const createRows = (cellCounts: number[], weights = cellCounts.map(() => 1)): CropRect[] => {
-  const sumWeights = (rowCount: number) => weights.slice(0, rowCount).reduce((sum, weight) => sum + weight, 0);
+const createRows = (
+  cellCounts: number[],
+  weights = cellCounts.map(() => 1),
+): CropRect[] => {
+  const sumWeights = (rowCount: number) =>
+    weights.slice(0, rowCount).reduce((sum, weight) => sum + weight, 0);
   const totalWeight = sumWeights(weights.length);
   return cellCounts.flatMap((cellCount, rowIndex) =>
     Array.from({length: cellCount}, (_, cellIndex) => ({
@@ -23,7 +34,12 @@ const createRows = (cellCounts: number[], weights = cellCounts.map(() => 1)): Cr
 };
 
 const createColumns = (cellCounts: number[], weights?: number[]): CropRect[] =>
-  createRows(cellCounts, weights).map(({x, y, w, h}) => ({x: y, y: x, w: h, h: w}));
+  createRows(cellCounts, weights).map(({x, y, w, h}) => ({
+    x: y,
+    y: x,
+    w: h,
+    h: w,
+  }));
 
 const LARGE_CORNER_CELLS: CropRect[] = [
   {x: 0, y: 0, w: 2 / 3, h: 2 / 3},

@@ -1,4 +1,11 @@
-import {clamp, type CropRect, fitInside, type Point, type Rect, type Size} from './geometry';
+import {
+  clamp,
+  type CropRect,
+  fitInside,
+  type Point,
+  type Rect,
+  type Size,
+} from './geometry';
 
 /** The long side divided by the short side. */
 export const CROP_RATIOS = {square: 1, standard: 4 / 3, wide: 16 / 9} as const;
@@ -37,7 +44,10 @@ export const getAspectRatio = ({id, isPortrait}: CropRatio): number =>
 export const findCropRatio = ({width, height}: Size): CropRatio | null => {
   const id = CROP_RATIO_IDS.find(
     ratioId =>
-      Math.abs(Math.max(width, height) / CROP_RATIOS[ratioId] - Math.min(width, height)) < 1,
+      Math.abs(
+        Math.max(width, height) / CROP_RATIOS[ratioId] -
+          Math.min(width, height),
+      ) < 1,
   );
   return id ? {id, isPortrait: height > width} : null;
 };
@@ -57,7 +67,8 @@ export const scaleCrop = (crop: CropRect, size: Size): Rect => {
 const toCropRect = (rect: Rect, imageSize: Size): CropRect => {
   'worklet';
   const w = clamp(Math.round(rect.width), 1, imageSize.width) / imageSize.width;
-  const h = clamp(Math.round(rect.height), 1, imageSize.height) / imageSize.height;
+  const h =
+    clamp(Math.round(rect.height), 1, imageSize.height) / imageSize.height;
   return {
     x: clamp(rect.x / imageSize.width, 0, 1 - w),
     y: clamp(rect.y / imageSize.height, 0, 1 - h),
@@ -67,7 +78,10 @@ const toCropRect = (rect: Rect, imageSize: Size): CropRect => {
 };
 
 /** Gives `crop` the aspect ratio of `bounds`, keeping its centre and its zoom. */
-export const reshapeCrop = (crop: CropRect, {imageSize, aspectRatio}: CropBounds): CropRect => {
+export const reshapeCrop = (
+  crop: CropRect,
+  {imageSize, aspectRatio}: CropBounds,
+): CropRect => {
   'worklet';
   if (aspectRatio === null) {
     return crop;
@@ -91,7 +105,12 @@ export const rotateCrop = ({x, y, w, h}: CropRect): CropRect => ({
 });
 
 /** The largest length that a span can reach by moving `edge`, while its other edge stays. */
-const getMaxLength = (start: number, length: number, edge: Edge, imageLength: number) => {
+const getMaxLength = (
+  start: number,
+  length: number,
+  edge: Edge,
+  imageLength: number,
+) => {
   'worklet';
   if (edge === 0) {
     return imageLength;
@@ -112,9 +131,15 @@ const getResizedSize = (
   {imageSize, aspectRatio}: CropBounds,
 ): Size => {
   'worklet';
-  const minSide = MIN_SIDE_FRACTION * Math.min(imageSize.width, imageSize.height);
+  const minSide =
+    MIN_SIDE_FRACTION * Math.min(imageSize.width, imageSize.height);
   const maxWidth = getMaxLength(rect.x, rect.width, handle.x, imageSize.width);
-  const maxHeight = getMaxLength(rect.y, rect.height, handle.y, imageSize.height);
+  const maxHeight = getMaxLength(
+    rect.y,
+    rect.height,
+    handle.y,
+    imageSize.height,
+  );
   if (aspectRatio === null) {
     return {
       width: clamp(rect.width + handle.x * offsetPx.x, minSide, maxWidth),
@@ -124,7 +149,8 @@ const getResizedSize = (
   // The offset is projected on the line along which the handle moves at this ratio.
   const direction = {x: handle.x * aspectRatio, y: handle.y};
   const growth =
-    (offsetPx.x * direction.x + offsetPx.y * direction.y) / (direction.x ** 2 + direction.y ** 2);
+    (offsetPx.x * direction.x + offsetPx.y * direction.y) /
+    (direction.x ** 2 + direction.y ** 2);
   const height = clamp(
     rect.height + growth,
     Math.max(minSide, minSide / aspectRatio),
@@ -150,14 +176,21 @@ export const dragCrop = (
   }
   const {imageSize} = bounds;
   const rect = scaleCrop(crop, imageSize);
-  const offsetPx = {x: offset.x * imageSize.width, y: offset.y * imageSize.height};
+  const offsetPx = {
+    x: offset.x * imageSize.width,
+    y: offset.y * imageSize.height,
+  };
   const {width, height} = getResizedSize(rect, handle, offsetPx, bounds);
   const x = getResizedStart(rect.x, width - rect.width, handle.x);
   const y = getResizedStart(rect.y, height - rect.height, handle.y);
   return toCropRect({x, y, width, height}, imageSize);
 };
 
-const findEdge = (position: number, length: number, hitSlop: number): Edge | null => {
+const findEdge = (
+  position: number,
+  length: number,
+  hitSlop: number,
+): Edge | null => {
   'worklet';
   if (position < -hitSlop || position > length + hitSlop) {
     return null;
@@ -171,7 +204,11 @@ const findEdge = (position: number, length: number, hitSlop: number): Edge | nul
 };
 
 /** Returns the handle of `rect` under `point`, or null if it is more than `hitSlop` outside. */
-export const findCropHandle = (point: Point, rect: Rect, hitSlop: number): CropHandle | null => {
+export const findCropHandle = (
+  point: Point,
+  rect: Rect,
+  hitSlop: number,
+): CropHandle | null => {
   'worklet';
   const x = findEdge(point.x - rect.x, rect.width, hitSlop);
   const y = findEdge(point.y - rect.y, rect.height, hitSlop);

@@ -51,6 +51,19 @@ export const fitInside = (content: Size, container: Size): Rect => {
   };
 };
 
+/** Like `fitInside`, with at least `margin` free on each side. */
+export const fitWithMargin = (
+  content: Size,
+  container: Size,
+  margin: Size,
+): Rect => {
+  const rect = fitInside(content, {
+    width: container.width - 2 * margin.width,
+    height: container.height - 2 * margin.height,
+  });
+  return {...rect, x: rect.x + margin.width, y: rect.y + margin.height};
+};
+
 /** Converts `crop` to whole pixels: at least 1×1, and inside `imageSize`. */
 export const toPixelRect = (crop: CropRect, imageSize: Size): Rect => {
   'worklet';

@@ -13,7 +13,9 @@ const disposePreviews = (previews: PreviewImage[]) =>
  */
 export const usePreviewImages = (paths: string[] | null, maxSidePx: number) => {
   const {photoRenderer} = useServices();
-  const [result, setResult] = useState<PreviewImage[] | 'loading' | 'failed'>('loading');
+  const [result, setResult] = useState<PreviewImage[] | 'loading' | 'failed'>(
+    'loading',
+  );
 
   useEffect(() => {
     if (paths === null) {

@@ -19,7 +19,13 @@ export const EditingBar = ({title, isSaving, onCancel, onSave}: Props) => {
     <TopBar
       title={title}
       left={
-        <Button isCompact variant="plain" label={formatMessage(commonMessages.cancel)} isDisabled={isSaving} onPress={onCancel} />
+        <Button
+          isCompact
+          variant="plain"
+          label={formatMessage(commonMessages.cancel)}
+          isDisabled={isSaving}
+          onPress={onCancel}
+        />
       }
       right={
         <Button

@@ -4,7 +4,13 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {MediaItem} from '../../domain/media';
 import {useBackPress, useScreen} from '../../helpers/screen';
-import {centerContent, colors, fillParent, radii, spacing} from '../../helpers/theme';
+import {
+  centerContent,
+  colors,
+  fillParent,
+  radii,
+  spacing,
+} from '../../helpers/theme';
 import {ConfirmSheet} from '../ConfirmSheet';
 import {Text} from '../Text';
 import {EditingBar} from './EditingBar';
@@ -22,7 +28,9 @@ export const EditingScreen = ({title, hasChanges, onSave, children}: Props) => {
   const {formatMessage} = useIntl();
   const insets = useSafeAreaInsets();
   const {close} = useScreen();
-  const [phase, setPhase] = useState<'editing' | 'confirming' | 'saving'>('editing');
+  const [phase, setPhase] = useState<'editing' | 'confirming' | 'saving'>(
+    'editing',
+  );
   const isSaving = phase === 'saving';
 
   const requestClose = () => {
@@ -49,11 +57,20 @@ export const EditingScreen = ({title, hasChanges, onSave, children}: Props) => {
 
   return (
     <>
-      <EditingBar title={title} isSaving={isSaving} onCancel={requestClose} onSave={saveAndClose} />
+      <EditingBar
+        title={title}
+        isSaving={isSaving}
+        onCancel={requestClose}
+        onSave={saveAndClose}
+      />
       <View style={styles.content}>
         <View
           aria-hidden={isSaving}
-          style={[styles.content, isSaving && styles.inert, {paddingBottom: Math.max(insets.bottom, spacing.sm)}]}>
+          style={[
+            styles.content,
+            isSaving && styles.inert,
+            {paddingBottom: Math.max(insets.bottom, spacing.sm)},
+          ]}>
           {children}
         </View>
         {isSaving && (

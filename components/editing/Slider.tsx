@@ -33,7 +33,11 @@ const DOUBLE_TAP_MAX_DELAY_MS = 250;
 /** Keeps a thumb at either end inside the touch target. */
 const SLIDER_INSET = spacing.screenMargin;
 
-const ACCESSIBILITY_ACTIONS = [{name: 'increment'}, {name: 'decrement'}, {name: 'activate'}];
+const ACCESSIBILITY_ACTIONS = [
+  {name: 'increment'},
+  {name: 'decrement'},
+  {name: 'activate'},
+];
 
 /** The gestures and accessibility of an integer slider. `children` draw its track. */
 export const Slider = ({
@@ -91,15 +95,24 @@ export const Slider = ({
     });
   const tap = Gesture.Tap()
     .maxDistance(TAP_MAX_DISTANCE)
-    .onStart(event => scheduleOnRN(onChange, getValueAt(min, event.x - SLIDER_INSET)));
+    .onStart(event =>
+      scheduleOnRN(onChange, getValueAt(min, event.x - SLIDER_INSET)),
+    );
 
-  const handleAction = ({nativeEvent: {actionName}}: AccessibilityActionEvent) => {
+  const handleAction = ({
+    nativeEvent: {actionName},
+  }: AccessibilityActionEvent) => {
     const change = actionName === 'increment' ? step : -step;
-    onChange(actionName === 'activate' ? defaultValue : clamp(value + change, min, max));
+    onChange(
+      actionName === 'activate'
+        ? defaultValue
+        : clamp(value + change, min, max),
+    );
   };
 
   return (
-    <GestureDetector gesture={Gesture.Race(pan, Gesture.Exclusive(doubleTap, tap))}>
+    <GestureDetector
+      gesture={Gesture.Race(pan, Gesture.Exclusive(doubleTap, tap))}>
       <View
         accessible
         role="slider"

@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {fillParent} from '../../helpers/theme';
 import {useObservable} from '../useObservable';
+import {CropperScreen} from './imageCropper.fake';
 import type {PreviewDevice} from './previewDevice';
 
 /** Draws the navigator's stack. Covered screens stay mounted, as they do on a phone. */
@@ -8,6 +9,7 @@ export const PhoneFrame = ({device}: {device: PreviewDevice}) => {
   const stack = useObservable(device.navigator.stack);
   const {frame, insets} = useObservable(device.display.metrics);
   const fontScale = useObservable(device.fontScale);
+  const cropSession = useObservable(device.imageCropper.session);
   const phoneStyle = {
     width: frame.width,
     height: frame.height,
@@ -17,12 +19,22 @@ export const PhoneFrame = ({device}: {device: PreviewDevice}) => {
   return (
     <main className="phone" style={phoneStyle}>
       {stack.map(({Screen, screenId, params}, index) => (
-        <div key={screenId} className="screen" inert={index < stack.length - 1}>
+        <div
+          key={screenId}
+          className="screen"
+          inert={index < stack.length - 1 || cropSession !== null}>
           <View style={styles.screen}>
             <Screen screenId={screenId} params={params} />
           </View>
         </div>
       ))}
+      {cropSession && (
+        <div className="screen">
+          <device.SafeAreaProvider>
+            <CropperScreen {...cropSession} />
+          </device.SafeAreaProvider>
+        </div>
+      )}
       {insets.top > 40 && (
         <div className="notch" style={{top: insets.top - 38}} />
       )}

@@ -1,7 +1,6 @@
 import {ROTATING_SCREENS} from '../../services/screens';
 import {PHONE_METRICS, toLandscape} from '../display.fake';
 import {createCommonFakes} from '../fakeServices';
-import {createFakeImageCropper} from '../imageCropper.fake';
 import {createObservable} from '../observable';
 import {
   createUriResolver,
@@ -12,6 +11,7 @@ import {
 import {createPreviewCamera} from './camera/createPreviewCamera';
 import {createPreviewVideoExporter} from './camera/createPreviewVideoExporter';
 import {HtmlVideoPlayer} from './camera/HtmlVideoPlayer';
+import {createPreviewImageCropper} from './imageCropper.fake';
 import {createFakeNavigator} from './navigator.fake';
 
 export type PhoneSize = keyof typeof PHONE_METRICS;
@@ -20,11 +20,12 @@ export type PhoneSize = keyof typeof PHONE_METRICS;
 export const createPreviewDevice = async () => {
   const fakes = createCommonFakes(await loadBrowserStorage());
   const {fileStorage} = fakes;
+  const toUri = createUriResolver(fileStorage);
   const device = {
     ...fakes,
     camera: await createPreviewCamera(fileStorage),
-    fileStorage: {...fileStorage, toUri: createUriResolver(fileStorage)},
-    imageCropper: createFakeImageCropper(),
+    fileStorage: {...fileStorage, toUri},
+    imageCropper: createPreviewImageCropper(toUri),
     navigator: createFakeNavigator(),
     videoExporter: createPreviewVideoExporter(fileStorage),
     VideoPlayer: HtmlVideoPlayer,

@@ -15,7 +15,9 @@ interface Props {
 /** Gives a screen reader the tap and the drag of one cell. */
 export const CellTarget = ({label, rect, onCrop, onMove}: Props) => {
   const {formatMessage} = useIntl();
-  const handleAction = ({nativeEvent: {actionName}}: AccessibilityActionEvent) => {
+  const handleAction = ({
+    nativeEvent: {actionName},
+  }: AccessibilityActionEvent) => {
     if (actionName === 'activate') {
       onCrop();
     } else {

@@ -31,6 +31,10 @@ export const Collage = ({itemIds}: ScreenParams['Collage']) => {
   return paths && Array.isArray(previews) ? (
     <CollageEditor paths={paths} previews={previews} />
   ) : (
-    <PendingScreen title={formatMessage(messages.title)} isLoading={previews === 'loading'} photoCount={itemIds.length} />
+    <PendingScreen
+      title={formatMessage(messages.title)}
+      isLoading={previews === 'loading'}
+      photoCount={itemIds.length}
+    />
   );
 };

@@ -5,7 +5,12 @@ import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {useDerivedValue, useSharedValue} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 import {LiveCanvas} from '../../components/LiveCanvas';
-import {type CollageDesign, findCellIndex, getCollageLayout, MAX_COLLAGE_SIZE} from '../../domain/collage';
+import {
+  type CollageDesign,
+  findCellIndex,
+  getCollageLayout,
+  MAX_COLLAGE_SIZE,
+} from '../../domain/collage';
 import {fitInside, type Point, type Size} from '../../domain/geometry';
 import {useServices} from '../../helpers/services';
 import {fillParent} from '../../helpers/theme';
@@ -26,15 +31,29 @@ interface Props {
 
 const HOLD_DURATION_MS = 250;
 
-export const CollageBoard = ({design: {value, liveValue}, images, stageSize, onCrop, onSwap}: Props) => {
+export const CollageBoard = ({
+  design: {value, liveValue},
+  images,
+  stageSize,
+  onCrop,
+  onSwap,
+}: Props) => {
   const {formatMessage} = useIntl();
   const {triggerTick} = useServices().haptics;
   const {hasWatermark} = useAppSelector(selectCaptureSettings);
   const {width, height} = fitInside(MAX_COLLAGE_SIZE, stageSize);
   const scale = width / MAX_COLLAGE_SIZE.width;
   const drag = useSharedValue<CellDrag | null>(null);
-  const layout = useDerivedValue(() => getCollageLayout(liveValue.get(), MAX_COLLAGE_SIZE));
-  const board = useDerivedValue((): Board => ({images, layout: layout.get(), scale, hasWatermark, drag: drag.get()}));
+  const layout = useDerivedValue(() =>
+    getCollageLayout(liveValue.get(), MAX_COLLAGE_SIZE),
+  );
+  const board = useDerivedValue((): Board => ({
+    images,
+    layout: layout.get(),
+    scale,
+    hasWatermark,
+    drag: drag.get(),
+  }));
 
   const toLayoutPoint = ({x, y}: Point): Point => {
     'worklet';
@@ -51,7 +70,9 @@ export const CollageBoard = ({design: {value, liveValue}, images, stageSize, onC
         scheduleOnRN(triggerTick);
       }
     })
-    .onUpdate(event => drag.set(current => current && {...current, point: toLayoutPoint(event)}))
+    .onUpdate(event =>
+      drag.set(current => current && {...current, point: toLayoutPoint(event)}),
+    )
     .onEnd((event, isCompleted) => {
       const cellIndex = drag.get()?.cellIndex;
       const targetIndex = findCellIndex(layout.get(), toLayoutPoint(event));
@@ -70,17 +91,27 @@ export const CollageBoard = ({design: {value, liveValue}, images, stageSize, onC
   const count = value.photos.length;
   return (
     <GestureDetector gesture={Gesture.Race(pan, tap)}>
-      <View role="group" aria-label={formatMessage(messages.title)} collapsable={false} style={{width, height}}>
+      <View
+        role="group"
+        aria-label={formatMessage(messages.title)}
+        collapsable={false}
+        style={{width, height}}>
         <LiveCanvas input={board} draw={drawBoard} style={fillParent} />
-        {getCollageLayout(value, {width, height}).map(({sourceIndex, rect}, index) => (
-          <CellTarget
-            key={sourceIndex}
-            label={formatMessage(messages.cell, {photoNumber: sourceIndex + 1, position: index + 1, count})}
-            rect={rect}
-            onCrop={() => onCrop(index)}
-            onMove={offset => onSwap(index, (index + offset + count) % count)}
-          />
-        ))}
+        {getCollageLayout(value, {width, height}).map(
+          ({sourceIndex, rect}, index) => (
+            <CellTarget
+              key={sourceIndex}
+              label={formatMessage(messages.cell, {
+                photoNumber: sourceIndex + 1,
+                position: index + 1,
+                count,
+              })}
+              rect={rect}
+              onCrop={() => onCrop(index)}
+              onMove={offset => onSwap(index, (index + offset + count) % count)}
+            />
+          ),
+        )}
       </View>
     </GestureDetector>
   );

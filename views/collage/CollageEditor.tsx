@@ -3,7 +3,14 @@ import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {EditingScreen} from '../../components/editing/EditingScreen';
 import {Text} from '../../components/Text';
-import {applyPhotoCrop, createCollageDesign, getCollageLayout, getCollageSize, hasCollageChanges, swapPhotos} from '../../domain/collage';
+import {
+  applyPhotoCrop,
+  createCollageDesign,
+  getCollageLayout,
+  getCollageSize,
+  hasCollageChanges,
+  swapPhotos,
+} from '../../domain/collage';
 import {commonMessages} from '../../helpers/messages';
 import {useServices} from '../../helpers/services';
 import {centerContent, spacing} from '../../helpers/theme';
@@ -30,7 +37,9 @@ export const CollageEditor = ({paths, previews}: Props) => {
   const dispatch = useAppDispatch();
   const {imageCropper} = useServices();
   const {size: stageSize, onLayout} = useLayoutSize();
-  const design = useLiveState(createCollageDesign(previews.map(preview => preview.sourceSize)));
+  const design = useLiveState(
+    createCollageDesign(previews.map(preview => preview.sourceSize)),
+  );
   const isCropperOpen = useRef(false);
   const {value, setValue} = design;
   const size = getCollageSize(value);
@@ -65,12 +74,21 @@ export const CollageEditor = ({paths, previews}: Props) => {
   };
 
   const saveDesign = () => {
-    const cells = layout.map(({sourceIndex, crop, rect}) => ({sourcePath: paths[sourceIndex], crop, rect}));
-    return dispatch(saveCollage({size, cells, backgroundColor: BACKGROUND_COLOR}));
+    const cells = layout.map(({sourceIndex, crop, rect}) => ({
+      sourcePath: paths[sourceIndex],
+      crop,
+      rect,
+    }));
+    return dispatch(
+      saveCollage({size, cells, backgroundColor: BACKGROUND_COLOR}),
+    );
   };
 
   return (
-    <EditingScreen title={formatMessage(messages.title)} hasChanges={hasCollageChanges(value)} onSave={saveDesign}>
+    <EditingScreen
+      title={formatMessage(messages.title)}
+      hasChanges={hasCollageChanges(value)}
+      onSave={saveDesign}>
       <View onLayout={onLayout} style={styles.stage}>
         {stageSize && (
           <CollageBoard
@@ -78,20 +96,34 @@ export const CollageEditor = ({paths, previews}: Props) => {
             images={previews.map(preview => preview.image)}
             stageSize={stageSize}
             onCrop={cropCell}
-            onSwap={(first, second) => setValue(swapPhotos(value, first, second))}
+            onSwap={(first, second) =>
+              setValue(swapPhotos(value, first, second))
+            }
           />
         )}
       </View>
       <Text variant="caption" color="textSecondary" style={styles.hint}>
         {formatMessage(messages.hint)}
       </Text>
-      <TemplatePicker selectedTemplate={value.template} onSelect={template => setValue({...value, template})} />
+      <TemplatePicker
+        selectedTemplate={value.template}
+        onSelect={template => setValue({...value, template})}
+      />
       <SpacingSlider design={design} />
     </EditingScreen>
   );
 };
 
 const styles = StyleSheet.create({
-  stage: {...centerContent, flex: 1, marginHorizontal: spacing.screenMargin, marginVertical: spacing.xs},
-  hint: {marginHorizontal: spacing.screenMargin, marginVertical: spacing.sm, textAlign: 'center'},
+  stage: {
+    ...centerContent,
+    flex: 1,
+    marginHorizontal: spacing.screenMargin,
+    marginVertical: spacing.xs,
+  },
+  hint: {
+    marginHorizontal: spacing.screenMargin,
+    marginVertical: spacing.sm,
+    textAlign: 'center',
+  },
 });

@@ -3,7 +3,10 @@ import {StyleSheet, View} from 'react-native';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {getCellRect} from '../../domain/collage';
-import {COLLAGE_TEMPLATES, type CollageTemplate} from '../../domain/collageTemplates';
+import {
+  COLLAGE_TEMPLATES,
+  type CollageTemplate,
+} from '../../domain/collageTemplates';
 import {getRectStyle} from '../../helpers/rectStyle';
 import {centerContent, colors, radii, spacing} from '../../helpers/theme';
 import {messages, templateMessages} from './messages';
@@ -40,7 +43,9 @@ export const TemplatePicker = ({selectedTemplate, onSelect}: Props) => {
                   <View
                     key={index}
                     style={[
-                      getRectStyle(getCellRect(cell, DIAGRAM_SIZE, DIAGRAM_GAP)),
+                      getRectStyle(
+                        getCellRect(cell, DIAGRAM_SIZE, DIAGRAM_GAP),
+                      ),
                       styles.cell,
                       isSelected && styles.selectedCell,
                     ]}
@@ -56,7 +61,11 @@ export const TemplatePicker = ({selectedTemplate, onSelect}: Props) => {
 };
 
 const styles = StyleSheet.create({
-  section: {gap: spacing.sm, marginTop: spacing.xs, marginHorizontal: spacing.screenMargin},
+  section: {
+    gap: spacing.sm,
+    marginTop: spacing.xs,
+    marginHorizontal: spacing.screenMargin,
+  },
   row: {flexDirection: 'row', gap: spacing.md},
   button: {
     ...centerContent,

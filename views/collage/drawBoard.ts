@@ -1,5 +1,14 @@
-import {PaintStyle, type SkCanvas, Skia, type SkImage} from '@shopify/react-native-skia';
-import {type CellLayout, findCellIndex, MAX_COLLAGE_SIZE} from '../../domain/collage';
+import {
+  PaintStyle,
+  type SkCanvas,
+  Skia,
+  type SkImage,
+} from '@shopify/react-native-skia';
+import {
+  type CellLayout,
+  findCellIndex,
+  MAX_COLLAGE_SIZE,
+} from '../../domain/collage';
 import {type Point, type Rect, toPixelRect} from '../../domain/geometry';
 import {colors} from '../../helpers/theme';
 import {runWithDisposal} from '../../imaging/disposal';
@@ -30,14 +39,24 @@ export interface Board {
 const LIFTED_MAX_SIDE = 1300;
 const OUTLINE_WIDTH = 32;
 
-const drawCell = (canvas: SkCanvas, images: SkImage[], {sourceIndex, crop}: CellLayout, destination: Rect) => {
+const drawCell = (
+  canvas: SkCanvas,
+  images: SkImage[],
+  {sourceIndex, crop}: CellLayout,
+  destination: Rect,
+) => {
   'worklet';
   const image = images[sourceIndex];
   const region = toPixelRect(crop, getImageSize(image));
   drawRegion(canvas, wrapImage(image), {region, destination});
 };
 
-const drawBox = (canvas: SkCanvas, rect: Rect, color: string, style: PaintStyle) => {
+const drawBox = (
+  canvas: SkCanvas,
+  rect: Rect,
+  color: string,
+  style: PaintStyle,
+) => {
   'worklet';
   runWithDisposal(own => {
     const paint = own(Skia.Paint());
@@ -49,19 +68,33 @@ const drawBox = (canvas: SkCanvas, rect: Rect, color: string, style: PaintStyle)
 };
 
 /** Dims the cell that is dragged, outlines the cell under the finger, and lifts the photo. */
-const drawDrag = (canvas: SkCanvas, {images, layout}: Board, {cellIndex, point}: CellDrag) => {
+const drawDrag = (
+  canvas: SkCanvas,
+  {images, layout}: Board,
+  {cellIndex, point}: CellDrag,
+) => {
   'worklet';
   const cell = layout[cellIndex];
   drawBox(canvas, cell.rect, colors.scrim, PaintStyle.Fill);
   const targetIndex = findCellIndex(layout, point);
   if (targetIndex !== -1 && targetIndex !== cellIndex) {
-    drawBox(canvas, layout[targetIndex].rect, colors.accentTint, PaintStyle.Fill);
+    drawBox(
+      canvas,
+      layout[targetIndex].rect,
+      colors.accentTint,
+      PaintStyle.Fill,
+    );
     drawBox(canvas, layout[targetIndex].rect, colors.accent, PaintStyle.Stroke);
   }
   const scale = LIFTED_MAX_SIDE / Math.max(cell.rect.width, cell.rect.height);
   const width = cell.rect.width * scale;
   const height = cell.rect.height * scale;
-  const liftedRect = {x: point.x - width / 2, y: point.y - height / 2, width, height};
+  const liftedRect = {
+    x: point.x - width / 2,
+    y: point.y - height / 2,
+    width,
+    height,
+  };
   drawCell(canvas, images, cell, liftedRect);
   drawBox(canvas, liftedRect, BACKGROUND_COLOR, PaintStyle.Stroke);
 };

@@ -17,14 +17,18 @@ interface Props {
 export const AdjustPanel = ({draft}: Props) => {
   const {formatMessage} = useIntl();
   const {value, liveValue, setValue} = draft;
-  const [selectedName, setSelectedName] = useState<AdjustmentName>('brightness');
-  const liveAmount = useDerivedValue(() => liveValue.get().params.edits[selectedName]);
+  const [selectedName, setSelectedName] =
+    useState<AdjustmentName>('brightness');
+  const liveAmount = useDerivedValue(
+    () => liveValue.get().params.edits[selectedName],
+  );
 
   const previewAmount = (amount: number) => {
     'worklet';
     liveValue.set(applyEdits(liveValue.get(), {[selectedName]: amount}));
   };
-  const setAmount = (name: AdjustmentName, amount: number) => setValue(applyEdits(value, {[name]: amount}));
+  const setAmount = (name: AdjustmentName, amount: number) =>
+    setValue(applyEdits(value, {[name]: amount}));
 
   return (
     <>

@@ -1,7 +1,10 @@
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
-import Animated, {type SharedValue, useAnimatedStyle} from 'react-native-reanimated';
+import Animated, {
+  type SharedValue,
+  useAnimatedStyle,
+} from 'react-native-reanimated';
 import {Text} from '../../components/Text';
 import type {Rect} from '../../domain/geometry';
 import {getRectStyle} from '../../helpers/rectStyle';
@@ -24,7 +27,9 @@ export const CompareArea = ({photoRect, isComparing}: Props) => {
     .maxDistance(HOLD_MAX_DISTANCE)
     .onStart(() => isComparing.set(true))
     .onFinalize(() => isComparing.set(false));
-  const badgeStyle = useAnimatedStyle(() => ({opacity: isComparing.get() ? 1 : 0}));
+  const badgeStyle = useAnimatedStyle(() => ({
+    opacity: isComparing.get() ? 1 : 0,
+  }));
 
   return (
     <GestureDetector gesture={hold}>
@@ -35,7 +40,9 @@ export const CompareArea = ({photoRect, isComparing}: Props) => {
         accessibilityHint={formatMessage(messages.compareHint)}
         style={[getRectStyle(photoRect), styles.area]}>
         <Animated.View style={[styles.badge, badgeStyle]}>
-          <Text variant="overline" numberOfLines={1}>{formatMessage(messages.original)}</Text>
+          <Text variant="overline" numberOfLines={1}>
+            {formatMessage(messages.original)}
+          </Text>
         </Animated.View>
       </View>
     </GestureDetector>

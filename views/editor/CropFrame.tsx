@@ -1,12 +1,26 @@
 import {useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
-import Animated, {useAnimatedStyle, useSharedValue} from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
-import {type CropBounds, type CropHandle, dragCrop, findCropHandle, scaleCrop} from '../../domain/crop';
+import {
+  type CropBounds,
+  type CropHandle,
+  dragCrop,
+  findCropHandle,
+  scaleCrop,
+} from '../../domain/crop';
 import type {CropRect, Point, Rect} from '../../domain/geometry';
 import {getRectStyle} from '../../helpers/rectStyle';
-import {colors, fillParent, MIN_TARGET_SIZE} from '../../helpers/theme';
+import {
+  colors,
+  fillParent,
+  MIN_TARGET_SIZE,
+  spacing,
+} from '../../helpers/theme';
 import {CropMarks} from './CropMarks';
 import {useCropAccessibility} from './useCropAccessibility';
 
@@ -24,6 +38,9 @@ interface Drag {
   startCrop: CropRect;
   startPoint: Point;
 }
+
+/** Room around the photo for the handles, clear of the system's edge gestures. */
+export const CROP_MARGIN = {width: spacing.xl, height: spacing.lg};
 
 const HANDLE_HIT_SLOP = MIN_TARGET_SIZE / 2;
 
@@ -50,7 +67,10 @@ export const CropFrame = ({crop, bounds, photoRect, onChange}: Props) => {
       const currentDrag = drag.get();
       if (currentDrag) {
         const {handle, startCrop, startPoint} = currentDrag;
-        const offset = {x: (x - startPoint.x) / photoRect.width, y: (y - startPoint.y) / photoRect.height};
+        const offset = {
+          x: (x - startPoint.x) / photoRect.width,
+          y: (y - startPoint.y) / photoRect.height,
+        };
         liveCrop.set(dragCrop(startCrop, handle, offset, bounds));
       }
     })
@@ -65,7 +85,9 @@ export const CropFrame = ({crop, bounds, photoRect, onChange}: Props) => {
       borderBottomWidth: Math.max(0, photoRect.height - y - height),
     };
   });
-  const frameStyle = useAnimatedStyle(() => getRectStyle(scaleCrop(liveCrop.get(), photoRect)));
+  const frameStyle = useAnimatedStyle(() =>
+    getRectStyle(scaleCrop(liveCrop.get(), photoRect)),
+  );
 
   return (
     <GestureDetector gesture={pan}>

@@ -4,7 +4,13 @@ import {Chip} from '../../components/Chip';
 import {IconButton} from '../../components/IconButton';
 import {Text} from '../../components/Text';
 import {CROP_RATIO_IDS, type CropRatio} from '../../domain/crop';
-import {applyCropRatio, type EditDraft, getCropBounds, resetCrop, rotateDraft} from '../../domain/editDraft';
+import {
+  applyCropRatio,
+  type EditDraft,
+  getCropBounds,
+  resetCrop,
+  rotateDraft,
+} from '../../domain/editDraft';
 import {getOutputSize} from '../../domain/renderParams';
 import {formatDimensions} from '../../helpers/format';
 import {MIN_TARGET_SIZE, spacing} from '../../helpers/theme';
@@ -13,14 +19,22 @@ import {messages, ratioMessages} from './messages';
 
 const ORIENTATIONS = ['portrait', 'landscape'] as const;
 
-export const CropPanel = ({draft: {value, setValue}}: {draft: LiveState<EditDraft>}) => {
+export const CropPanel = ({
+  draft: {value, setValue},
+}: {
+  draft: LiveState<EditDraft>;
+}) => {
   const intl = useIntl();
   const {cropRatio} = value;
   const outputSize = getOutputSize(value.sourceSize, value.params);
   // A square has no orientation, so the next ratio follows the photo's.
-  const {width, height} = outputSize.width === outputSize.height ? getCropBounds(value).imageSize : outputSize;
+  const {width, height} =
+    outputSize.width === outputSize.height
+      ? getCropBounds(value).imageSize
+      : outputSize;
   const isPortrait = height > width;
-  const selectRatio = (ratio: CropRatio | null) => setValue(applyCropRatio(value, ratio));
+  const selectRatio = (ratio: CropRatio | null) =>
+    setValue(applyCropRatio(value, ratio));
 
   return (
     <>
@@ -31,7 +45,10 @@ export const CropPanel = ({draft: {value, setValue}}: {draft: LiveState<EditDraf
         {cropRatio &&
           cropRatio.id !== 'square' &&
           ORIENTATIONS.map(orientation => {
-            const ratio = {...cropRatio, isPortrait: orientation === 'portrait'};
+            const ratio = {
+              ...cropRatio,
+              isPortrait: orientation === 'portrait',
+            };
             const isSelected = ratio.isPortrait === cropRatio.isPortrait;
             return (
               <IconButton
@@ -54,7 +71,11 @@ export const CropPanel = ({draft: {value, setValue}}: {draft: LiveState<EditDraf
           onPress={() => setValue(rotateDraft(value))}
         />
         <View role="radiogroup" style={styles.ratios}>
-          <Chip label={intl.formatMessage(ratioMessages.free)} isSelected={cropRatio === null} onPress={() => selectRatio(null)} />
+          <Chip
+            label={intl.formatMessage(ratioMessages.free)}
+            isSelected={cropRatio === null}
+            onPress={() => selectRatio(null)}
+          />
           {CROP_RATIO_IDS.map(id => (
             <Chip
               key={id}
@@ -77,12 +98,22 @@ export const CropPanel = ({draft: {value, setValue}}: {draft: LiveState<EditDraf
 
 const styles = StyleSheet.create({
   size: {textAlign: 'center'},
-  orientations: {height: MIN_TARGET_SIZE, flexDirection: 'row', justifyContent: 'center'},
+  orientations: {
+    height: MIN_TARGET_SIZE,
+    flexDirection: 'row',
+    justifyContent: 'center',
+  },
   row: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
     paddingHorizontal: spacing.screenMargin,
   },
-  ratios: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: spacing.xs},
+  ratios: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: spacing.xs,
+  },
 });

@@ -20,8 +20,16 @@ export const Editor = ({itemId, initialTab}: ScreenParams['Editor']) => {
   const previews = usePreviewImages(paths, PREVIEW_MAX_SIDE_PX);
 
   return source && Array.isArray(previews) ? (
-    <PhotoEditor source={source} preview={previews[0]} initialTab={initialTab} />
+    <PhotoEditor
+      source={source}
+      preview={previews[0]}
+      initialTab={initialTab}
+    />
   ) : (
-    <PendingScreen title={formatMessage(messages.title)} isLoading={previews === 'loading'} photoCount={1} />
+    <PendingScreen
+      title={formatMessage(messages.title)}
+      isLoading={previews === 'loading'}
+      photoCount={1}
+    />
   );
 };

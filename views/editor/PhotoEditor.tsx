@@ -3,7 +3,13 @@ import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {EditingScreen} from '../../components/editing/EditingScreen';
 import {SegmentedControl} from '../../components/SegmentedControl';
-import {createEditDraft, hasEditChanges} from '../../domain/editDraft';
+import {UnlockSheet} from '../../components/unlock/UnlockSheet';
+import {
+  applyLensChoice,
+  createEditDraft,
+  hasEditChanges,
+  type LensChoice,
+} from '../../domain/editDraft';
 import {useLiveState} from '../../helpers/useLiveState';
 import type {PreviewImage} from '../../services/photoRenderer';
 import type {EditorTab} from '../../services/screens';
@@ -12,6 +18,8 @@ import {saveEdit} from '../../store/library/editThunks';
 import type {EditorSource} from '../../store/library/selectors';
 import {AdjustPanel} from './AdjustPanel';
 import {CropPanel} from './CropPanel';
+import {LensPanel} from './LensPanel';
+import {LensUnavailable} from './LensUnavailable';
 import {messages} from './messages';
 import {PhotoStage} from './PhotoStage';
 
@@ -27,25 +35,58 @@ export const PhotoEditor = ({source, preview, initialTab}: Props) => {
   const {formatMessage} = useIntl();
   const dispatch = useAppDispatch();
   const {initialParams} = source;
-  const draft = useLiveState(createEditDraft(initialParams, preview.sourceSize));
+  const draft = useLiveState(
+    createEditDraft(initialParams, preview.sourceSize),
+  );
   const [tab, setTab] = useState(initialTab);
+  const [lockedChoice, setLockedChoice] = useState<LensChoice | null>(null);
 
   return (
-    <EditingScreen
-      title={formatMessage(messages.title)}
-      hasChanges={hasEditChanges(initialParams, draft.value.params)}
-      onSave={() => dispatch(saveEdit(source, draft.value.params))}>
-      <PhotoStage image={preview.image} initialParams={initialParams} draft={draft} isCropping={tab === 'crop'} />
-      <View style={styles.panel}>
-        {tab === 'adjust' && <AdjustPanel draft={draft} />}
-        {tab === 'crop' && <CropPanel draft={draft} />}
-      </View>
-      <SegmentedControl
-        segments={TABS.map(value => ({value, label: formatMessage(messages[value])}))}
-        selectedValue={tab}
-        onSelect={setTab}
-      />
-    </EditingScreen>
+    <>
+      <EditingScreen
+        title={formatMessage(messages.title)}
+        hasChanges={hasEditChanges(initialParams, draft.value.params)}
+        onSave={() => dispatch(saveEdit(source, draft.value.params))}>
+        <PhotoStage
+          image={preview.image}
+          initialParams={initialParams}
+          draft={draft}
+          isCropping={tab === 'crop'}
+        />
+        <View style={styles.panel}>
+          {tab === 'adjust' && <AdjustPanel draft={draft} />}
+          {tab === 'crop' && <CropPanel draft={draft} />}
+          {tab === 'lens' &&
+            (source.hasSourceImage ? (
+              <LensPanel
+                image={preview.image}
+                initialParams={initialParams}
+                draft={draft}
+                onSelectLocked={setLockedChoice}
+              />
+            ) : (
+              <LensUnavailable item={source.item} />
+            ))}
+        </View>
+        <SegmentedControl
+          segments={TABS.map(value => ({
+            value,
+            label: formatMessage(messages[value]),
+          }))}
+          selectedValue={tab}
+          onSelect={setTab}
+        />
+      </EditingScreen>
+      {lockedChoice && (
+        <UnlockSheet
+          feature={lockedChoice}
+          onUnlock={() =>
+            draft.setValue(applyLensChoice(draft.value, lockedChoice))
+          }
+          onClose={() => setLockedChoice(null)}
+        />
+      )}
+    </>
   );
 };
 

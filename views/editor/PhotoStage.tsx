@@ -2,8 +2,14 @@ import type {SkCanvas, SkImage} from '@shopify/react-native-skia';
 import {StyleSheet, View} from 'react-native';
 import {useDerivedValue, useSharedValue} from 'react-native-reanimated';
 import {LiveCanvas} from '../../components/LiveCanvas';
-import {applyEdits, type EditDraft, getCropBounds, getOriginalParams, getUncroppedParams} from '../../domain/editDraft';
-import {fitInside, type Rect, type Size} from '../../domain/geometry';
+import {
+  applyEdits,
+  type EditDraft,
+  getCropBounds,
+  getOriginalParams,
+  getUncroppedParams,
+} from '../../domain/editDraft';
+import {fitWithMargin, type Rect, type Size} from '../../domain/geometry';
 import {getOutputSize, type RenderParams} from '../../domain/renderParams';
 import {fillParent, spacing} from '../../helpers/theme';
 import {useLayoutSize} from '../../helpers/useLayoutSize';
@@ -11,7 +17,7 @@ import type {LiveState} from '../../helpers/useLiveState';
 import {drawPhoto} from '../../imaging/drawPhoto';
 import {getImageSize} from '../../imaging/sourceImage';
 import {CompareArea} from './CompareArea';
-import {CropFrame} from './CropFrame';
+import {CROP_MARGIN, CropFrame} from './CropFrame';
 
 interface Props {
   image: SkImage;
@@ -27,16 +33,6 @@ interface Drawing {
 }
 
 const PHOTO_MARGIN = {width: spacing.screenMargin, height: spacing.xs};
-/** Leaves room for the handles, clear of the system's edge gestures. */
-const CROP_MARGIN = {width: spacing.xl, height: spacing.lg};
-
-const getPhotoRect = (photoSize: Size, stageSize: Size, margin: Size): Rect => {
-  const rect = fitInside(photoSize, {
-    width: stageSize.width - 2 * margin.width,
-    height: stageSize.height - 2 * margin.height,
-  });
-  return {...rect, x: rect.x + margin.width, y: rect.y + margin.height};
-};
 
 const drawStage = (canvas: SkCanvas, {image, params, photoRect}: Drawing) => {
   'worklet';
@@ -46,20 +42,36 @@ const drawStage = (canvas: SkCanvas, {image, params, photoRect}: Drawing) => {
   drawPhoto(canvas, image, params);
 };
 
-const MeasuredStage = ({image, initialParams, draft, isCropping, stageSize}: Props & {stageSize: Size}) => {
+const MeasuredStage = ({
+  image,
+  initialParams,
+  draft,
+  isCropping,
+  stageSize,
+}: Props & {stageSize: Size}) => {
   const {value, liveValue, setValue} = draft;
   const isComparing = useSharedValue(false);
   const cropBounds = getCropBounds(value);
   const photoRect = isCropping
-    ? getPhotoRect(cropBounds.imageSize, stageSize, CROP_MARGIN)
-    : getPhotoRect(getOutputSize(value.sourceSize, value.params), stageSize, PHOTO_MARGIN);
+    ? fitWithMargin(cropBounds.imageSize, stageSize, CROP_MARGIN)
+    : fitWithMargin(
+        getOutputSize(value.sourceSize, value.params),
+        stageSize,
+        PHOTO_MARGIN,
+      );
 
   const drawing = useDerivedValue((): Drawing => {
     if (isCropping) {
       return {image, photoRect, params: getUncroppedParams(value.params)};
     }
     const {params} = liveValue.get();
-    return {image, photoRect, params: isComparing.get() ? getOriginalParams(initialParams, params) : params};
+    return {
+      image,
+      photoRect,
+      params: isComparing.get()
+        ? getOriginalParams(initialParams, params)
+        : params,
+    };
   });
 
   return (

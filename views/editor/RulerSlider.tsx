@@ -1,5 +1,8 @@
 import {StyleSheet, View} from 'react-native';
-import Animated, {type DerivedValue, useAnimatedStyle} from 'react-native-reanimated';
+import Animated, {
+  type DerivedValue,
+  useAnimatedStyle,
+} from 'react-native-reanimated';
 import {Slider, type SliderProps} from '../../components/editing/Slider';
 import {colors, radii} from '../../helpers/theme';
 
@@ -18,16 +21,30 @@ interface TickProps {
 const Tick = ({tickValue, liveValue}: TickProps) => {
   const colorStyle = useAnimatedStyle(() => {
     const value = liveValue.get();
-    const isLit = tickValue >= Math.min(0, value) && tickValue <= Math.max(0, value);
+    const isLit =
+      tickValue >= Math.min(0, value) && tickValue <= Math.max(0, value);
     return {backgroundColor: isLit ? colors.accent : TICK_COLOR};
   });
-  return <Animated.View style={[styles.tick, tickValue % MAJOR_TICK_INTERVAL === 0 && styles.majorTick, colorStyle]} />;
+  return (
+    <Animated.View
+      style={[
+        styles.tick,
+        tickValue % MAJOR_TICK_INTERVAL === 0 && styles.majorTick,
+        colorStyle,
+      ]}
+    />
+  );
 };
 
 export const RulerSlider = (props: Omit<SliderProps, 'step'>) => {
   const {min, max, liveValue} = props;
-  const tickValues = Array.from({length: (max - min) / TICK_INTERVAL + 1}, (_, index) => min + index * TICK_INTERVAL);
-  const thumbStyle = useAnimatedStyle(() => ({left: `${(100 * (liveValue.get() - min)) / (max - min)}%`}));
+  const tickValues = Array.from(
+    {length: (max - min) / TICK_INTERVAL + 1},
+    (_, index) => min + index * TICK_INTERVAL,
+  );
+  const thumbStyle = useAnimatedStyle(() => ({
+    left: `${(100 * (liveValue.get() - min)) / (max - min)}%`,
+  }));
   return (
     <Slider {...props} step={TICK_INTERVAL}>
       <View style={styles.ticks}>

@@ -16,7 +16,8 @@ export const messages = createMessages('editor', {
   noSourceTitle: 'Lens and mood are fixed',
   noSourceBody:
     'Changing them needs the uncropped original. It’s kept for 30 days, and this photo no longer has one.',
-  collageBody: 'A collage has no lens or mood of its own. Edit its photos first, then make it again.',
+  collageBody:
+    'A collage has no lens or mood of its own. Edit its photos first, then make it again.',
 });
 
 export const adjustmentMessages = createMessages('editor.adjustment', {

@@ -36,16 +36,27 @@ export const useCropAccessibility = (
     accessible: true,
     role: 'slider',
     'aria-label': intl.formatMessage(cropMessages.label),
-    'aria-valuetext': formatDimensions(intl, toPixelRect(crop, bounds.imageSize)),
+    'aria-valuetext': formatDimensions(
+      intl,
+      toPixelRect(crop, bounds.imageSize),
+    ),
     accessibilityActions: [
       {name: 'increment'},
       {name: 'decrement'},
-      ...(Object.keys(MOVE_OFFSETS) as MoveName[]).map(name => ({name, label: intl.formatMessage(cropMessages[name])})),
+      ...(Object.keys(MOVE_OFFSETS) as MoveName[]).map(name => ({
+        name,
+        label: intl.formatMessage(cropMessages[name]),
+      })),
     ],
     onAccessibilityAction: ({nativeEvent: {actionName}}) =>
       onChange(
         actionName in MOVE_OFFSETS
-          ? dragCrop(crop, {x: 0, y: 0}, MOVE_OFFSETS[actionName as MoveName], bounds)
+          ? dragCrop(
+              crop,
+              {x: 0, y: 0},
+              MOVE_OFFSETS[actionName as MoveName],
+              bounds,
+            )
           : growCrop(crop, actionName === 'increment' ? STEP : -STEP, bounds),
       ),
   };
