@@ -1,4 +1,4 @@
-import {COLLAGE_TEMPLATES, type CollageTemplate} from './collageTemplates';
+import {type CollageTemplate, getCollageTemplates} from './collageTemplates';
 import {reshapeCrop} from './crop';
 import {
   type CropRect,
@@ -9,10 +9,10 @@ import {
 } from './geometry';
 
 export interface CollagePhoto {
-  /** The index of the photo in the selection. */
-  sourceIndex: number;
+  /** Identifies the photo. */
+  sourcePath: string;
   /** Upright pixels. */
-  size: Size;
+  sourceSize: Size;
   /** The user's crop, at any ratio. A cell keeps its centre and its zoom. */
   crop: CropRect;
 }
@@ -25,13 +25,8 @@ export interface CollageDesign {
   photos: CollagePhoto[];
 }
 
-export interface CellLayout {
-  sourceIndex: number;
-  /** Whole pixels of the collage. */
-  rect: Rect;
-  /** Has the aspect ratio of `rect`. */
-  crop: CropRect;
-}
+/** A photo in its cell. `crop` has the aspect ratio of `rect`. */
+export type CellLayout = CollagePhoto & {rect: Rect};
 
 /** 4:5. */
 export const MAX_COLLAGE_SIZE: Size = {width: 3277, height: 4096};
@@ -81,20 +76,19 @@ export const getCollageLayout = (
   'worklet';
   const gapPx = Math.round((spacing * size.width) / SPACING_UNITS_PER_WIDTH);
   return photos.map((photo, index) => {
-    const rect = getCellRect(template.cells[index], size, gapPx);
+    const rect = getCellRect(template.cells[index]!, size, gapPx);
     const crop = reshapeCrop(photo.crop, {
-      imageSize: photo.size,
+      imageSize: photo.sourceSize,
       aspectRatio: rect.width / rect.height,
     });
-    return {sourceIndex: photo.sourceIndex, rect, crop};
+    return {...photo, rect, crop};
   });
 };
 
 /** Returns `MAX_COLLAGE_SIZE`, or the largest size at which one photo is not upscaled. */
 export const getCollageSize = (design: CollageDesign): Size => {
   const nativeScales = getCollageLayout(design, MAX_COLLAGE_SIZE).map(
-    ({crop, rect}, index) =>
-      (crop.w * design.photos[index].size.width) / rect.width,
+    ({crop, sourceSize, rect}) => (crop.w * sourceSize.width) / rect.width,
   );
   const scale = Math.min(1, Math.max(...nativeScales));
   return {
@@ -103,10 +97,13 @@ export const getCollageSize = (design: CollageDesign): Size => {
   };
 };
 
-/** Returns −1 if `point` is in a gap or outside the collage. */
-export const findCellIndex = (layout: CellLayout[], point: Point): number => {
+/** Returns undefined if `point` is in a gap or outside the collage. */
+export const findCell = (
+  layout: CellLayout[],
+  point: Point,
+): CellLayout | undefined => {
   'worklet';
-  return layout.findIndex(
+  return layout.find(
     ({rect}) =>
       point.x >= rect.x &&
       point.x < rect.x + rect.width &&
@@ -117,44 +114,52 @@ export const findCellIndex = (layout: CellLayout[], point: Point): number => {
 
 export const swapPhotos = (
   design: CollageDesign,
-  firstIndex: number,
-  secondIndex: number,
+  firstPath: string,
+  secondPath: string,
 ): CollageDesign => {
-  const photos = [...design.photos];
-  photos[firstIndex] = design.photos[secondIndex];
-  photos[secondIndex] = design.photos[firstIndex];
+  const isSwapped = ({sourcePath}: CollagePhoto) =>
+    sourcePath === firstPath || sourcePath === secondPath;
+  const swappedPhotos = design.photos.filter(isSwapped);
+  const photos = design.photos.map(photo =>
+    isSwapped(photo)
+      ? (swappedPhotos.find(other => other !== photo) ?? photo)
+      : photo,
+  );
   return {...design, photos};
 };
 
 export const applyPhotoCrop = (
   design: CollageDesign,
-  sourceIndex: number,
+  sourcePath: string,
   crop: CropRect,
 ): CollageDesign => ({
   ...design,
   photos: design.photos.map(photo =>
-    photo.sourceIndex === sourceIndex ? {...photo, crop} : photo,
+    photo.sourcePath === sourcePath ? {...photo, crop} : photo,
   ),
 });
 
-export const createCollageDesign = (photoSizes: Size[]): CollageDesign => ({
-  template: COLLAGE_TEMPLATES[photoSizes.length][0],
+export const createCollageDesign = (
+  sources: Omit<CollagePhoto, 'crop'>[],
+): CollageDesign => ({
+  template: getCollageTemplates(sources.length)[0],
   spacing: DEFAULT_COLLAGE_SPACING,
-  photos: photoSizes.map((size, sourceIndex) => ({
-    sourceIndex,
-    size,
+  photos: sources.map(({sourcePath, sourceSize}) => ({
+    sourcePath,
+    sourceSize,
     crop: FULL_CROP,
   })),
 });
 
-export const hasCollageChanges = ({
-  template,
-  spacing,
-  photos,
-}: CollageDesign): boolean =>
-  template.id !== COLLAGE_TEMPLATES[photos.length][0].id ||
-  spacing !== DEFAULT_COLLAGE_SPACING ||
-  photos.some(
-    ({sourceIndex, crop}, index) =>
-      sourceIndex !== index || crop.w < 1 || crop.h < 1,
+export const hasCollageChanges = (
+  initial: CollageDesign,
+  current: CollageDesign,
+): boolean =>
+  current.template.id !== initial.template.id ||
+  current.spacing !== initial.spacing ||
+  current.photos.some(
+    ({sourcePath, crop}, index) =>
+      sourcePath !== initial.photos[index]?.sourcePath ||
+      crop.w < 1 ||
+      crop.h < 1,
   );

@@ -1,6 +1,6 @@
 import type {CropRect} from './geometry';
 
-export type CollageTemplateId =
+type CollageTemplateId =
   | 'grid'
   | 'rows'
   | 'columns'
@@ -28,7 +28,7 @@ const createRows = (
       x: cellIndex / cellCount,
       y: sumWeights(rowIndex) / totalWeight,
       w: 1 / cellCount,
-      h: weights[rowIndex] / totalWeight,
+      h: (sumWeights(rowIndex + 1) - sumWeights(rowIndex)) / totalWeight,
     })),
   );
 };
@@ -46,8 +46,9 @@ const LARGE_CORNER_CELLS: CropRect[] = [
   ...createRows([3, 3, 3]).filter(({x, y}) => x > 0.5 || y > 0.5),
 ];
 
-/** By photo count. The first template is the default. */
-export const COLLAGE_TEMPLATES: Record<number, CollageTemplate[]> = {
+type TemplateList = [defaultTemplate: CollageTemplate, ...CollageTemplate[]];
+
+const TEMPLATES_BY_PHOTO_COUNT: Record<number, TemplateList> = {
   2: [
     {id: 'rows', cells: createRows([1, 1])},
     {id: 'columns', cells: createColumns([1, 1])},
@@ -78,4 +79,12 @@ export const COLLAGE_TEMPLATES: Record<number, CollageTemplate[]> = {
     {id: 'largeTop', cells: createRows([1, 2, 3], [4, 3, 3])},
     {id: 'mosaic', cells: createColumns([2, 4], [5, 3])},
   ],
+};
+
+export const getCollageTemplates = (photoCount: number): TemplateList => {
+  const templates = TEMPLATES_BY_PHOTO_COUNT[photoCount];
+  if (!templates) {
+    throw new RangeError(`No collage template has photoCount ${photoCount}`);
+  }
+  return templates;
 };

@@ -3,6 +3,10 @@ import {scheduleOnUI} from 'react-native-worklets';
 import type {PreviewImage} from '../services/photoRenderer';
 import {useServices} from './services';
 
+export interface LoadedPreview extends PreviewImage {
+  sourcePath: string;
+}
+
 /** The UI runtime draws the images, so only it knows when they are no longer in use. */
 const disposePreviews = (previews: PreviewImage[]) =>
   scheduleOnUI(() => previews.forEach(({image}) => image.dispose()));
@@ -13,7 +17,7 @@ const disposePreviews = (previews: PreviewImage[]) =>
  */
 export const usePreviewImages = (paths: string[] | null, maxSidePx: number) => {
   const {photoRenderer} = useServices();
-  const [result, setResult] = useState<PreviewImage[] | 'loading' | 'failed'>(
+  const [result, setResult] = useState<LoadedPreview[] | 'loading' | 'failed'>(
     'loading',
   );
 
@@ -22,11 +26,15 @@ export const usePreviewImages = (paths: string[] | null, maxSidePx: number) => {
       return undefined;
     }
     let isMounted = true;
-    const previews: PreviewImage[] = [];
+    const previews: LoadedPreview[] = [];
     const loadPreviews = async () => {
-      for (const path of paths) {
+      for (const sourcePath of paths) {
         if (isMounted) {
-          previews.push(await photoRenderer.loadPreviewImage(path, maxSidePx));
+          const preview = await photoRenderer.loadPreviewImage(
+            sourcePath,
+            maxSidePx,
+          );
+          previews.push({...preview, sourcePath});
         }
       }
       return previews;

@@ -28,8 +28,8 @@ export const Collage = ({itemIds}: ScreenParams['Collage']) => {
   const [paths] = useState(() => selectPaths(store.getState(), itemIds));
   const previews = usePreviewImages(paths, PREVIEW_MAX_SIDE_PX);
 
-  return paths && Array.isArray(previews) ? (
-    <CollageEditor paths={paths} previews={previews} />
+  return Array.isArray(previews) ? (
+    <CollageEditor previews={previews} />
   ) : (
     <PendingScreen
       title={formatMessage(messages.title)}

@@ -1,4 +1,3 @@
-import type {SkImage} from '@shopify/react-native-skia';
 import {useIntl} from 'react-intl';
 import {View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
@@ -6,15 +5,22 @@ import {useDerivedValue, useSharedValue} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 import {LiveCanvas} from '../../components/LiveCanvas';
 import {
+  type CellLayout,
   type CollageDesign,
-  findCellIndex,
+  findCell,
   getCollageLayout,
   MAX_COLLAGE_SIZE,
 } from '../../domain/collage';
-import {fitInside, type Point, type Size} from '../../domain/geometry';
+import {
+  fitInside,
+  type Point,
+  type Rect,
+  type Size,
+} from '../../domain/geometry';
 import {useServices} from '../../helpers/services';
 import {fillParent} from '../../helpers/theme';
 import type {LiveState} from '../../helpers/useLiveState';
+import type {LoadedPreview} from '../../helpers/usePreviewImages';
 import {selectCaptureSettings} from '../../store/captureSettings';
 import {useAppSelector} from '../../store/hooks';
 import {CellTarget} from './CellTarget';
@@ -23,17 +29,25 @@ import {messages} from './messages';
 
 interface Props {
   design: LiveState<CollageDesign>;
-  images: SkImage[];
+  previews: LoadedPreview[];
   stageSize: Size;
-  onCrop(cellIndex: number): void;
-  onSwap(firstIndex: number, secondIndex: number): void;
+  onCrop(cell: CellLayout): void;
+  onSwap(firstPath: string, secondPath: string): void;
 }
 
 const HOLD_DURATION_MS = 250;
+const TAP_MAX_DISTANCE = 12;
+
+const scaleRect = ({x, y, width, height}: Rect, scale: number): Rect => ({
+  x: x * scale,
+  y: y * scale,
+  width: width * scale,
+  height: height * scale,
+});
 
 export const CollageBoard = ({
   design: {value, liveValue},
-  images,
+  previews,
   stageSize,
   onCrop,
   onSwap,
@@ -48,7 +62,7 @@ export const CollageBoard = ({
     getCollageLayout(liveValue.get(), MAX_COLLAGE_SIZE),
   );
   const board = useDerivedValue((): Board => ({
-    images,
+    previews,
     layout: layout.get(),
     scale,
     hasWatermark,
@@ -64,31 +78,39 @@ export const CollageBoard = ({
     .activateAfterLongPress(HOLD_DURATION_MS)
     .onStart(event => {
       const point = toLayoutPoint(event);
-      const cellIndex = findCellIndex(layout.get(), point);
-      if (cellIndex !== -1) {
-        drag.set({cellIndex, point});
+      const cell = findCell(layout.get(), point);
+      if (cell) {
+        drag.set({cell, point});
         scheduleOnRN(triggerTick);
       }
     })
-    .onUpdate(event =>
-      drag.set(current => current && {...current, point: toLayoutPoint(event)}),
-    )
+    .onUpdate(event => {
+      const cell = drag.get()?.cell;
+      if (cell) {
+        drag.set({cell, point: toLayoutPoint(event)});
+      }
+    })
     .onEnd((event, isCompleted) => {
-      const cellIndex = drag.get()?.cellIndex;
-      const targetIndex = findCellIndex(layout.get(), toLayoutPoint(event));
-      if (isCompleted && cellIndex !== undefined && targetIndex !== -1) {
-        scheduleOnRN(onSwap, cellIndex, targetIndex);
+      const cell = drag.get()?.cell;
+      const target = findCell(layout.get(), toLayoutPoint(event));
+      if (isCompleted && cell && target) {
+        scheduleOnRN(onSwap, cell.sourcePath, target.sourcePath);
       }
       drag.set(null);
     });
-  const tap = Gesture.Tap().onStart(event => {
-    const cellIndex = findCellIndex(layout.get(), toLayoutPoint(event));
-    if (cellIndex !== -1) {
-      scheduleOnRN(onCrop, cellIndex);
-    }
-  });
+  const tap = Gesture.Tap()
+    .maxDistance(TAP_MAX_DISTANCE)
+    .onStart(event => {
+      const cell = findCell(layout.get(), toLayoutPoint(event));
+      if (cell) {
+        scheduleOnRN(onCrop, cell);
+      }
+    });
 
-  const count = value.photos.length;
+  const cells = getCollageLayout(value, MAX_COLLAGE_SIZE);
+  const moveCell = (cell: CellLayout, targetIndex: number) =>
+    onSwap(cell.sourcePath, (cells[targetIndex] ?? cell).sourcePath);
+
   return (
     <GestureDetector gesture={Gesture.Race(pan, tap)}>
       <View
@@ -97,21 +119,22 @@ export const CollageBoard = ({
         collapsable={false}
         style={{width, height}}>
         <LiveCanvas input={board} draw={drawBoard} style={fillParent} />
-        {getCollageLayout(value, {width, height}).map(
-          ({sourceIndex, rect}, index) => (
-            <CellTarget
-              key={sourceIndex}
-              label={formatMessage(messages.cell, {
-                photoNumber: sourceIndex + 1,
-                position: index + 1,
-                count,
-              })}
-              rect={rect}
-              onCrop={() => onCrop(index)}
-              onMove={offset => onSwap(index, (index + offset + count) % count)}
-            />
-          ),
-        )}
+        {cells.map((cell, index) => (
+          <CellTarget
+            key={cell.sourcePath}
+            label={formatMessage(messages.cell, {
+              photoNumber:
+                previews.findIndex(
+                  ({sourcePath}) => sourcePath === cell.sourcePath,
+                ) + 1,
+              position: index + 1,
+              count: cells.length,
+            })}
+            rect={scaleRect(cell.rect, scale)}
+            onCrop={() => onCrop(cell)}
+            onMove={offset => moveCell(cell, index + offset)}
+          />
+        ))}
       </View>
     </GestureDetector>
   );

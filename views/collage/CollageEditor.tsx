@@ -1,84 +1,48 @@
-import {useRef} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {EditingScreen} from '../../components/editing/EditingScreen';
 import {Text} from '../../components/Text';
 import {
   applyPhotoCrop,
+  type CellLayout,
   createCollageDesign,
   getCollageLayout,
   getCollageSize,
   hasCollageChanges,
   swapPhotos,
 } from '../../domain/collage';
-import {commonMessages} from '../../helpers/messages';
-import {useServices} from '../../helpers/services';
 import {centerContent, spacing} from '../../helpers/theme';
 import {useLayoutSize} from '../../helpers/useLayoutSize';
 import {useLiveState} from '../../helpers/useLiveState';
-import type {PreviewImage} from '../../services/photoRenderer';
+import type {LoadedPreview} from '../../helpers/usePreviewImages';
 import {useAppDispatch} from '../../store/hooks';
 import {saveCollage} from '../../store/library/editThunks';
-import {showToast} from '../../store/toasts';
 import {CollageBoard} from './CollageBoard';
 import {BACKGROUND_COLOR} from './drawBoard';
 import {messages} from './messages';
 import {SpacingSlider} from './SpacingSlider';
 import {TemplatePicker} from './TemplatePicker';
+import {useCellCropper} from './useCellCropper';
 
-interface Props {
-  paths: string[];
-  /** One for each of `paths`. */
-  previews: PreviewImage[];
-}
-
-export const CollageEditor = ({paths, previews}: Props) => {
+export const CollageEditor = ({previews}: {previews: LoadedPreview[]}) => {
   const {formatMessage} = useIntl();
   const dispatch = useAppDispatch();
-  const {imageCropper} = useServices();
+  const pickCellCrop = useCellCropper();
   const {size: stageSize, onLayout} = useLayoutSize();
-  const design = useLiveState(
-    createCollageDesign(previews.map(preview => preview.sourceSize)),
-  );
-  const isCropperOpen = useRef(false);
+  const initialDesign = createCollageDesign(previews);
+  const design = useLiveState(initialDesign);
   const {value, setValue} = design;
-  const size = getCollageSize(value);
-  const layout = getCollageLayout(value, size);
 
-  const cropCell = async (cellIndex: number) => {
-    // A second tap can arrive before the native cropper covers the screen.
-    if (isCropperOpen.current) {
-      return;
-    }
-    isCropperOpen.current = true;
-    const {sourceIndex, rect} = layout[cellIndex];
-    try {
-      const crop = await imageCropper.pickCrop({
-        path: paths[sourceIndex],
-        imageSize: previews[sourceIndex].sourceSize,
-        cellSize: {width: rect.width, height: rect.height},
-        labels: {
-          title: formatMessage(messages.cropTitle),
-          confirm: formatMessage(messages.cropConfirm),
-          cancel: formatMessage(commonMessages.cancel),
-        },
-      });
-      if (crop) {
-        setValue(applyPhotoCrop(value, sourceIndex, crop));
-      }
-    } catch {
-      dispatch(showToast(messages.cropFailed));
-    } finally {
-      isCropperOpen.current = false;
+  const cropCell = async (cell: CellLayout) => {
+    const crop = await pickCellCrop(cell);
+    if (crop) {
+      setValue(applyPhotoCrop(value, cell.sourcePath, crop));
     }
   };
 
   const saveDesign = () => {
-    const cells = layout.map(({sourceIndex, crop, rect}) => ({
-      sourcePath: paths[sourceIndex],
-      crop,
-      rect,
-    }));
+    const size = getCollageSize(value);
+    const cells = getCollageLayout(value, size);
     return dispatch(
       saveCollage({size, cells, backgroundColor: BACKGROUND_COLOR}),
     );
@@ -87,17 +51,17 @@ export const CollageEditor = ({paths, previews}: Props) => {
   return (
     <EditingScreen
       title={formatMessage(messages.title)}
-      hasChanges={hasCollageChanges(value)}
+      hasChanges={hasCollageChanges(initialDesign, value)}
       onSave={saveDesign}>
       <View onLayout={onLayout} style={styles.stage}>
         {stageSize && (
           <CollageBoard
             design={design}
-            images={previews.map(preview => preview.image)}
+            previews={previews}
             stageSize={stageSize}
             onCrop={cropCell}
-            onSwap={(first, second) =>
-              setValue(swapPhotos(value, first, second))
+            onSwap={(firstPath, secondPath) =>
+              setValue(swapPhotos(value, firstPath, secondPath))
             }
           />
         )}

@@ -4,7 +4,7 @@ import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {getCellRect} from '../../domain/collage';
 import {
-  COLLAGE_TEMPLATES,
+  getCollageTemplates,
   type CollageTemplate,
 } from '../../domain/collageTemplates';
 import {getRectStyle} from '../../helpers/rectStyle';
@@ -28,7 +28,7 @@ export const TemplatePicker = ({selectedTemplate, onSelect}: Props) => {
         {formatMessage(messages.layout)}
       </Text>
       <View role="radiogroup" style={styles.row}>
-        {COLLAGE_TEMPLATES[selectedTemplate.cells.length].map(template => {
+        {getCollageTemplates(selectedTemplate.cells.length).map(template => {
           const isSelected = template.id === selectedTemplate.id;
           return (
             <Touchable

@@ -1,32 +1,27 @@
-import {
-  PaintStyle,
-  type SkCanvas,
-  Skia,
-  type SkImage,
-} from '@shopify/react-native-skia';
+import {PaintStyle, type SkCanvas, Skia} from '@shopify/react-native-skia';
 import {
   type CellLayout,
-  findCellIndex,
+  findCell,
   MAX_COLLAGE_SIZE,
 } from '../../domain/collage';
 import {type Point, type Rect, toPixelRect} from '../../domain/geometry';
 import {colors} from '../../helpers/theme';
+import type {LoadedPreview} from '../../helpers/usePreviewImages';
 import {runWithDisposal} from '../../imaging/disposal';
 import {drawRegion} from '../../imaging/drawRegion';
-import {getImageSize, wrapImage} from '../../imaging/sourceImage';
+import {wrapImage} from '../../imaging/sourceImage';
 import {drawWatermark} from '../../imaging/watermark';
 
 export const BACKGROUND_COLOR = colors.text;
 
 export interface CellDrag {
-  cellIndex: number;
+  cell: CellLayout;
   /** The finger, in pixels of `MAX_COLLAGE_SIZE`. */
   point: Point;
 }
 
 export interface Board {
-  /** By source index. */
-  images: SkImage[];
+  previews: LoadedPreview[];
   /** At `MAX_COLLAGE_SIZE`. */
   layout: CellLayout[];
   /** Points per pixel of the layout. */
@@ -41,14 +36,19 @@ const OUTLINE_WIDTH = 32;
 
 const drawCell = (
   canvas: SkCanvas,
-  images: SkImage[],
-  {sourceIndex, crop}: CellLayout,
+  previews: LoadedPreview[],
+  cell: CellLayout,
   destination: Rect,
 ) => {
   'worklet';
-  const image = images[sourceIndex];
-  const region = toPixelRect(crop, getImageSize(image));
-  drawRegion(canvas, wrapImage(image), {region, destination});
+  const preview = previews.find(
+    ({sourcePath}) => sourcePath === cell.sourcePath,
+  );
+  if (preview) {
+    const source = wrapImage(preview.image);
+    const region = toPixelRect(cell.crop, source.storedSize);
+    drawRegion(canvas, source, {region, destination, isScaled: true});
+  }
 };
 
 const drawBox = (
@@ -70,21 +70,15 @@ const drawBox = (
 /** Dims the cell that is dragged, outlines the cell under the finger, and lifts the photo. */
 const drawDrag = (
   canvas: SkCanvas,
-  {images, layout}: Board,
-  {cellIndex, point}: CellDrag,
+  {previews, layout}: Board,
+  {cell, point}: CellDrag,
 ) => {
   'worklet';
-  const cell = layout[cellIndex];
   drawBox(canvas, cell.rect, colors.scrim, PaintStyle.Fill);
-  const targetIndex = findCellIndex(layout, point);
-  if (targetIndex !== -1 && targetIndex !== cellIndex) {
-    drawBox(
-      canvas,
-      layout[targetIndex].rect,
-      colors.accentTint,
-      PaintStyle.Fill,
-    );
-    drawBox(canvas, layout[targetIndex].rect, colors.accent, PaintStyle.Stroke);
+  const target = findCell(layout, point);
+  if (target && target.sourcePath !== cell.sourcePath) {
+    drawBox(canvas, target.rect, colors.accentTint, PaintStyle.Fill);
+    drawBox(canvas, target.rect, colors.accent, PaintStyle.Stroke);
   }
   const scale = LIFTED_MAX_SIDE / Math.max(cell.rect.width, cell.rect.height);
   const width = cell.rect.width * scale;
@@ -95,16 +89,16 @@ const drawDrag = (
     width,
     height,
   };
-  drawCell(canvas, images, cell, liftedRect);
+  drawCell(canvas, previews, cell, liftedRect);
   drawBox(canvas, liftedRect, BACKGROUND_COLOR, PaintStyle.Stroke);
 };
 
 export const drawBoard = (canvas: SkCanvas, board: Board): void => {
   'worklet';
-  const {images, layout, scale, hasWatermark, drag} = board;
+  const {previews, layout, scale, hasWatermark, drag} = board;
   canvas.drawColor(Skia.Color(BACKGROUND_COLOR));
   canvas.scale(scale, scale);
-  layout.forEach(cell => drawCell(canvas, images, cell, cell.rect));
+  layout.forEach(cell => drawCell(canvas, previews, cell, cell.rect));
   if (hasWatermark) {
     drawWatermark(canvas, {x: 0, y: 0, ...MAX_COLLAGE_SIZE});
   }

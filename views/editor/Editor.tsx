@@ -18,13 +18,10 @@ export const Editor = ({itemId, initialTab}: ScreenParams['Editor']) => {
   const [source] = useState(() => selectEditorSource(store.getState(), itemId));
   const paths = useMemo(() => source && [source.sourcePath], [source]);
   const previews = usePreviewImages(paths, PREVIEW_MAX_SIDE_PX);
+  const preview = Array.isArray(previews) && previews[0];
 
-  return source && Array.isArray(previews) ? (
-    <PhotoEditor
-      source={source}
-      preview={previews[0]}
-      initialTab={initialTab}
-    />
+  return source && preview ? (
+    <PhotoEditor source={source} preview={preview} initialTab={initialTab} />
   ) : (
     <PendingScreen
       title={formatMessage(messages.title)}

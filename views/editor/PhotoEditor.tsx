@@ -68,7 +68,7 @@ export const PhotoEditor = ({source, preview, initialTab}: Props) => {
               <LensUnavailable item={source.item} />
             ))}
         </View>
-        <SegmentedControl
+        <SegmentedControl<EditorTab>
           segments={TABS.map(value => ({
             value,
             label: formatMessage(messages[value]),

@@ -15,7 +15,6 @@ import {fillParent, spacing} from '../../helpers/theme';
 import {useLayoutSize} from '../../helpers/useLayoutSize';
 import type {LiveState} from '../../helpers/useLiveState';
 import {drawPhoto} from '../../imaging/drawPhoto';
-import {getImageSize} from '../../imaging/sourceImage';
 import {CompareArea} from './CompareArea';
 import {CROP_MARGIN, CropFrame} from './CropFrame';
 
@@ -36,7 +35,10 @@ const PHOTO_MARGIN = {width: spacing.screenMargin, height: spacing.xs};
 
 const drawStage = (canvas: SkCanvas, {image, params, photoRect}: Drawing) => {
   'worklet';
-  const {width, height} = getOutputSize(getImageSize(image), params);
+  const {width, height} = getOutputSize(
+    {width: image.width(), height: image.height()},
+    params,
+  );
   canvas.translate(photoRect.x, photoRect.y);
   canvas.scale(photoRect.width / width, photoRect.height / height);
   drawPhoto(canvas, image, params);
