@@ -8,6 +8,7 @@ import type {Services} from '../services/services';
 import {DeviceControls} from './preview/DeviceControls';
 import {PhoneFrame} from './preview/PhoneFrame';
 import {createPreviewDevice} from './preview/previewDevice';
+import {createSampleGallery} from './preview/sampleGallery';
 
 const startPreview = async () => {
   const device = await createPreviewDevice();
@@ -25,11 +26,12 @@ const startPreview = async () => {
     feedbackClient: feedbackUrl ? createFeedbackClient(feedbackUrl) : null,
   };
   const store = await startApp(services);
+  const sampleGallery = createSampleGallery(device, store);
 
   createRoot(document.getElementById('root')!).render(
     <>
       <PhoneFrame device={device} />
-      <DeviceControls device={device} />
+      <DeviceControls device={device} sampleGallery={sampleGallery} />
     </>,
   );
   document.addEventListener('keydown', event => {
@@ -38,7 +40,7 @@ const startPreview = async () => {
     }
   });
   // Browser tests drive the fakes through this.
-  Object.assign(window, {preview: {device, store}});
+  Object.assign(window, {preview: {device, sampleGallery, store}});
 };
 
 startPreview();

@@ -45,3 +45,9 @@ export interface MediaItem {
   sizeBytes: number;
   watermarked: boolean;
 }
+
+/** False while the item's SD card is removed. */
+export const isItemAvailable = (
+  item: MediaItem,
+  isCardPresent: boolean,
+): boolean => item.storage === 'internal' || isCardPresent;

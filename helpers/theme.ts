@@ -13,6 +13,8 @@ export const colors = {
   accentTint: 'rgba(255, 178, 36, 0.15)',
   danger: '#FF453A',
   scrim: 'rgba(0, 0, 0, 0.55)',
+  /** Behind text that lies over a picture. */
+  overlay: 'rgba(0, 0, 0, 0.7)',
   transparent: 'rgba(0, 0, 0, 0)',
 } as const;
 

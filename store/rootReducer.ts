@@ -3,6 +3,7 @@ import type {KeyValueStore} from '../services/keyValueStore';
 import {accessSlice} from './access';
 import {feedbackSlice} from './feedback';
 import {feedbackFormSlice} from './feedbackForm';
+import {gallerySlice} from './gallery';
 import {jobsSlice} from './jobs';
 import {mediaSlice} from './media';
 import {permissionsSlice} from './permissions';
@@ -28,6 +29,7 @@ export const createRootReducer = (keyValueStore: KeyValueStore) =>
       FEEDBACK_FORM_FIELD_SCHEMAS,
       keyValueStore,
     ),
+    gallery: gallerySlice.reducer,
     jobs: jobsSlice.reducer,
     media: mediaSlice.reducer,
     permissions: permissionsSlice.reducer,

@@ -15,6 +15,11 @@ export const GLYPHS = {
     fill: 'M7 4.8v14.4a1 1 0 0 0 1.5.86l12-7.2a1 1 0 0 0 0-1.72l-12-7.2A1 1 0 0 0 7 4.8z',
   },
   pauseFilled: {fill: 'M6 4h4v16H6zM14 4h4v16h-4z'},
+  sort: {stroke: 'M9 4v16l-4.5-5.5M15 20V4l4.5 5.5'},
+  sdCard: {
+    stroke:
+      'M9.5 3h8A1.5 1.5 0 0 1 19 4.5v15a1.5 1.5 0 0 1-1.5 1.5h-11A1.5 1.5 0 0 1 5 19.5v-12zM10 7.5V10M13 7v3M16 7v3',
+  },
   crop: {stroke: 'M6.5 2v15.5H22M2 6.5h15.5V22'},
   flashOn: {stroke: 'M9.5 2.5H17L13.5 9H19L8 21.5l2.5-8.5H5z'},
   flashOff: {stroke: 'M9.5 2.5H17L13.5 9H19L8 21.5l2.5-8.5H5zM3 3.5l17.5 17.5'},

@@ -4,6 +4,7 @@ import {clearBrowserStorage} from './browserStorage';
 import {CameraDeviceControls} from './camera/CameraDeviceControls';
 import {Checkbox, Select} from './controls';
 import type {PhoneSize, PreviewDevice} from './previewDevice';
+import type {SampleGallery} from './sampleGallery';
 
 const PERMISSION_STATUSES = ['granted', 'denied', 'blocked'] as const;
 const MINUTE_MS = 60_000;
@@ -13,7 +14,12 @@ const resetDevice = async () => {
   location.reload();
 };
 
-export const DeviceControls = ({device}: {device: PreviewDevice}) => {
+interface Props {
+  device: PreviewDevice;
+  sampleGallery: SampleGallery;
+}
+
+export const DeviceControls = ({device, sampleGallery}: Props) => {
   const {ads, billing, clock, fileStorage, permissions} = device;
   const isSubscriber = useObservable(billing.subscription) !== null;
 
@@ -91,6 +97,10 @@ export const DeviceControls = ({device}: {device: PreviewDevice}) => {
           label="SD card inserted"
           observable={fileStorage.isSdMounted}
         />
+        <button onClick={sampleGallery.addSamples}>Sample gallery</button>
+        <button onClick={() => sampleGallery.addTemporaryItems(10_000)}>
+          10,000 items until reload
+        </button>
         <button onClick={() => setFreeBytes(150e6)}>Leave 150 MB free</button>
         <button onClick={() => setFreeBytes(41.2e9)}>Leave 41 GB free</button>
         <button onClick={resetDevice}>Reinstall the app</button>

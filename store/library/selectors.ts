@@ -1,5 +1,9 @@
 import {getInitialRenderParams} from '../../domain/itemDetails';
-import type {MediaItem, StorageLocation} from '../../domain/media';
+import {
+  isItemAvailable,
+  type MediaItem,
+  type StorageLocation,
+} from '../../domain/media';
 import type {RenderParams} from '../../domain/renderParams';
 import {isAlmostFull} from '../../domain/storageRules';
 import {selectCaptureSettings} from '../captureSettings';
@@ -41,7 +45,7 @@ export const selectItemsByIds = (
 export const selectIsItemAvailable = (
   state: RootState,
   item: MediaItem,
-): boolean => item.storage === 'internal' || selectIsCardPresent(state);
+): boolean => isItemAvailable(item, selectIsCardPresent(state));
 
 /** Null while the item's SD card is removed. */
 export const selectItemPath = (state: RootState, item: MediaItem) =>

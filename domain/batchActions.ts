@@ -1,0 +1,47 @@
+import {isItemAvailable, type MediaItem} from './media';
+
+export const MIN_COLLAGE_PHOTOS = 2;
+export const MAX_COLLAGE_PHOTOS = 6;
+
+/** The reason that a batch action does not apply to a selection. */
+export type BatchError =
+  | 'emptySelection'
+  | 'collageHasVideo'
+  | 'collagePhotoCount'
+  | 'slideshowHasNoPhoto'
+  | 'cardRemoved';
+
+export const getSlideshowPhotos = (
+  items: readonly MediaItem[],
+  isCardPresent: boolean,
+): MediaItem[] =>
+  items.filter(
+    item => item.type === 'photo' && isItemAvailable(item, isCardPresent),
+  );
+
+export const getCollageError = (
+  items: readonly MediaItem[],
+  isCardPresent: boolean,
+): BatchError | null => {
+  if (items.length < MIN_COLLAGE_PHOTOS || items.length > MAX_COLLAGE_PHOTOS) {
+    return 'collagePhotoCount';
+  }
+  if (items.some(item => item.type === 'video')) {
+    return 'collageHasVideo';
+  }
+  return items.every(item => isItemAvailable(item, isCardPresent))
+    ? null
+    : 'cardRemoved';
+};
+
+export const getSlideshowError = (
+  items: readonly MediaItem[],
+  isCardPresent: boolean,
+): BatchError | null => {
+  if (!items.some(item => item.type === 'photo')) {
+    return 'slideshowHasNoPhoto';
+  }
+  return getSlideshowPhotos(items, isCardPresent).length > 0
+    ? null
+    : 'cardRemoved';
+};

@@ -1,0 +1,67 @@
+import {useEffect, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {DeleteSheet} from '../../components/media/DeleteSheet';
+import type {MediaItem} from '../../domain/media';
+import {useBackPress} from '../../helpers/screen';
+import {
+  endSelection,
+  resetGallery,
+  selectIsSelecting,
+} from '../../store/gallery';
+import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {selectLatestItem} from '../../store/media';
+import {BatchBar} from './BatchBar';
+import {FailedJobSheet} from './FailedJobSheet';
+import {FilterChips} from './FilterChips';
+import {GalleryContent} from './GalleryContent';
+import {GalleryTopBar, SelectionTopBar} from './GalleryTopBar';
+import {SortSheet} from './SortSheet';
+
+export const Gallery = () => {
+  const dispatch = useAppDispatch();
+  const hasItems = useAppSelector(state => Boolean(selectLatestItem(state)));
+  const isSelecting = useAppSelector(selectIsSelecting);
+  const [isSortOpen, setIsSortOpen] = useState(false);
+  const [itemsToDelete, setItemsToDelete] = useState<MediaItem[] | null>(null);
+  const [failedJobId, setFailedJobId] = useState<string | null>(null);
+
+  useBackPress(() => dispatch(endSelection()), isSelecting);
+  useEffect(
+    () => () => {
+      dispatch(resetGallery());
+    },
+    [dispatch],
+  );
+
+  return (
+    <View style={styles.screen}>
+      {isSelecting ? (
+        <SelectionTopBar />
+      ) : (
+        <GalleryTopBar
+          hasItems={hasItems}
+          onOpenSort={() => setIsSortOpen(true)}
+        />
+      )}
+      {hasItems && <FilterChips />}
+      <GalleryContent hasItems={hasItems} onOpenFailedJob={setFailedJobId} />
+      {isSelecting && <BatchBar onDelete={setItemsToDelete} />}
+      {isSortOpen && <SortSheet onClose={() => setIsSortOpen(false)} />}
+      {itemsToDelete && (
+        <DeleteSheet
+          items={itemsToDelete}
+          onConfirm={() => dispatch(endSelection())}
+          onClose={() => setItemsToDelete(null)}
+        />
+      )}
+      {failedJobId !== null && (
+        <FailedJobSheet
+          jobId={failedJobId}
+          onClose={() => setFailedJobId(null)}
+        />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({screen: {flex: 1}});
