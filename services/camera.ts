@@ -64,7 +64,7 @@ export interface CameraFeedProps {
    */
   liveFrame: SharedValue<SkImage | null> | null;
   onStatusChange(status: CameraStatus): void;
-  /** Frames cannot be delivered to `liveFrame`. The plain preview continues. */
+  /** Frames of the lens last reported cannot be delivered to `liveFrame`. The plain preview continues. */
   onLiveFrameError(): void;
 }
 

@@ -1,4 +1,10 @@
-import {useEffect, useEffectEvent, useImperativeHandle, useMemo} from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useMemo,
+  useState,
+} from 'react';
 import {BASE_FOCAL_MM} from '../../domain/focal';
 import {findTelephotoLens} from '../../domain/lenses';
 import type {
@@ -55,8 +61,12 @@ export const createSimulatedCamera = (
     const status = useStatus(props, lensFocalMm);
     const isRunning = isActive && status.state === 'ready';
     const isLiveFrameFailing = useObservable(state.isLiveFrameFailing);
+    const [reportedStatus, setReportedStatus] = useState<CameraStatus>();
     const hasLiveFrameError =
-      isRunning && isLiveFrameFailing && props.liveFrame !== null;
+      isRunning &&
+      reportedStatus === status &&
+      isLiveFrameFailing &&
+      props.liveFrame !== null;
     const reportStatus = useEffectEvent(props.onStatusChange);
     const reportLiveFrameError = useEffectEvent(props.onLiveFrameError);
 
@@ -81,6 +91,7 @@ export const createSimulatedCamera = (
 
     useEffect(() => {
       reportStatus(status);
+      setReportedStatus(status);
     }, [status]);
 
     useEffect(() => {

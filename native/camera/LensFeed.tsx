@@ -1,7 +1,6 @@
 import {
   useCallback,
   useEffect,
-  useEffectEvent,
   useImperativeHandle,
   useMemo,
   useRef,
@@ -10,12 +9,12 @@ import {StyleSheet, View} from 'react-native';
 import {callback} from 'react-native-nitro-modules';
 import {NativePreviewView, type PreviewView} from 'react-native-vision-camera';
 import type {Size} from '../../domain/geometry';
-import {toPortraitSize} from '../../domain/lenses';
 import type {CameraFeedProps} from '../../services/camera';
 import type {CameraDriver} from './cameraDriver';
 import type {Lens} from './lenses';
-import {TARGET_VIDEO_SIZE, useSessionConfig} from './useSessionConfig';
+import {useSessionConfig} from './useSessionConfig';
 import {useSessionState} from './useSessionState';
+import {useStatusReport} from './useStatusReport';
 
 interface Props extends CameraFeedProps {
   driver: CameraDriver;
@@ -24,7 +23,7 @@ interface Props extends CameraFeedProps {
 }
 
 export const LensFeed = (props: Props) => {
-  const {ref, driver, lens, canFlip, isActive, isTorchOn, mode} = props;
+  const {ref, driver, lens, isActive, isTorchOn} = props;
   const {captureControls, lensControls, orientationSensor} = driver;
   const previewView = useRef<PreviewView>(null);
   const previewSize = useRef<Size>(null);
@@ -41,6 +40,7 @@ export const LensFeed = (props: Props) => {
 
   const config = useSessionConfig(lens, props, reportLiveFrameError);
   const session = useSessionState(driver.sessionManager, config, isActive);
+  useStatusReport(session, props);
 
   useImperativeHandle(
     ref,
@@ -68,33 +68,6 @@ export const LensFeed = (props: Props) => {
     () => (isActive ? orientationSensor.startUpdates() : undefined),
     [orientationSensor, isActive],
   );
-
-  const {state} = session;
-  const targetSize = mode === 'photo' ? lens.photoSize : TARGET_VIDEO_SIZE;
-  const {width, height} = toPortraitSize(
-    (state === 'ready' && session.resolution) || targetSize,
-  );
-  const reportStatus = useEffectEvent(props.onStatusChange);
-  useEffect(() => {
-    if (state !== 'ready') {
-      reportStatus({state});
-      return;
-    }
-    const {hasFlash, hasTorch} = lens.device;
-    const frameSize = {width, height};
-    reportStatus({
-      state,
-      lens: {lensFocalMm: lens.focalMm, frameSize, hasFlash, hasTorch, canFlip},
-    });
-  }, [state, lens, width, height, canFlip]);
-
-  const isFrameOutputMissing =
-    props.liveFrame !== null && state === 'ready' && !session.hasFrameOutput;
-  useEffect(() => {
-    if (isFrameOutputMissing) {
-      reportLiveFrameError();
-    }
-  }, [isFrameOutputMissing, reportLiveFrameError]);
 
   const hybridRef = useMemo(
     () =>

@@ -3,7 +3,9 @@ import {createRef} from 'react';
 import {phone, resetPhone} from './visionCameraMock';
 
 // Required after the mocks are registered, because VisionCamera creates native objects on import.
-const {createNativeCamera} = require('../../native/camera/createNativeCamera');
+export const {
+  createNativeCamera,
+} = require('../../native/camera/createNativeCamera');
 
 beforeEach(resetPhone);
 afterEach(() => jest.restoreAllMocks());
@@ -44,20 +46,22 @@ export const getConnection = () => phone.session.configure.mock.lastCall[0][0];
 export const findOutput = kind =>
   getConnection().outputs.find(({output}) => output.kind === kind);
 
+export const createFeedProps = overrides => ({
+  ref: createRef(),
+  isActive: true,
+  position: 'back',
+  focalMm: 35,
+  mode: 'photo',
+  hasAudio: true,
+  isTorchOn: false,
+  liveFrame: null,
+  onStatusChange: jest.fn(),
+  onLiveFrameError: jest.fn(),
+  ...overrides,
+});
+
 export const renderFeed = async (overrides, camera = createNativeCamera()) => {
-  let props = {
-    ref: createRef(),
-    isActive: true,
-    position: 'back',
-    focalMm: 35,
-    mode: 'photo',
-    hasAudio: true,
-    isTorchOn: false,
-    liveFrame: null,
-    onStatusChange: jest.fn(),
-    onLiveFrameError: jest.fn(),
-    ...overrides,
-  };
+  let props = createFeedProps(overrides);
   const view = render(<camera.Feed {...props} />);
   await settle();
   await settle();

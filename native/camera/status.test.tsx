@@ -1,5 +1,10 @@
+import {render} from '@testing-library/react-native';
+import {useState} from 'react';
 import {
   createDeferred,
+  createLiveFrame,
+  createFeedProps,
+  createNativeCamera,
   getConnection,
   renderFeed,
   settle,
@@ -104,4 +109,27 @@ describe('the status', () => {
 
     expect(feed.getStatus().state).toBe('ready');
   });
+});
+
+it('reports a missing frame output only after its parent has rendered the status', async () => {
+  phone.session.configure.mockRejectedValueOnce(new Error('Unsupported'));
+  const {Feed} = createNativeCamera();
+  const props = createFeedProps({liveFrame: createLiveFrame()});
+  const statesAtError = [];
+  const Parent = () => {
+    const [status, setStatus] = useState(null);
+    return (
+      <Feed
+        {...props}
+        onStatusChange={setStatus}
+        onLiveFrameError={() => statesAtError.push(status.state)}
+      />
+    );
+  };
+
+  render(<Parent />);
+  await settle();
+  await settle();
+
+  expect(statesAtError).toEqual(['ready']);
 });
