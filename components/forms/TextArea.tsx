@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
   input: {
     ...textStyles.body,
     // A fixed height keeps the field and its error above the keyboard of a small phone.
-    height: 148,
+    height: 132,
     paddingHorizontal: spacing.lg - 1,
     paddingTop: spacing.md,
     paddingBottom: spacing.md,

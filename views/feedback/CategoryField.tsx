@@ -1,6 +1,7 @@
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {Chip} from '../../components/Chip';
+import {FieldLabel} from '../../components/forms/FieldLabel';
 import {
   FEEDBACK_CATEGORIES,
   type FeedbackCategory,
@@ -16,18 +17,21 @@ interface Props {
 export const CategoryField = ({value, onChange}: Props) => {
   const {formatMessage} = useIntl();
   return (
-    <View
-      role="radiogroup"
-      aria-label={formatMessage(messages.category)}
-      style={styles.row}>
-      {FEEDBACK_CATEGORIES.map(category => (
-        <Chip
-          key={category}
-          label={formatMessage(categoryMessages[category])}
-          isSelected={category === value}
-          onPress={() => onChange(category)}
-        />
-      ))}
+    <View>
+      <FieldLabel label={formatMessage(messages.category)} />
+      <View
+        role="radiogroup"
+        aria-label={formatMessage(messages.category)}
+        style={styles.row}>
+        {FEEDBACK_CATEGORIES.map(category => (
+          <Chip
+            key={category}
+            label={formatMessage(categoryMessages[category])}
+            isSelected={category === value}
+            onPress={() => onChange(category)}
+          />
+        ))}
+      </View>
     </View>
   );
 };
@@ -38,6 +42,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     columnGap: spacing.sm,
     // The chips' touch targets already add space above and below.
-    marginVertical: -spacing.sm,
+    marginVertical: -spacing.xs,
   },
 });

@@ -6,7 +6,7 @@ export const messages = createMessages('feedback', {
   category: 'Category',
   message: 'Message',
   counter: '{count, number} / {maxCount, number}',
-  tooShort: 'Please write at least {count, number} characters.',
+  tooShort: 'Write at least {count, number} characters.',
   tooLong:
     'Too long by {count, plural, one {# character} other {# characters}}.',
   notStorable:

@@ -63,13 +63,14 @@ export const useFeedbackForm = () => {
     validateOnMount: true,
     validate: values => validateForm(intl, values),
     onSubmit: async (values, {resetForm}) => {
+      // Before the reset, because iOS applies a pending autocorrection on blur.
+      Keyboard.dismiss();
       try {
         await dispatch(submitFeedback(values));
       } catch {
         dispatch(showToast(messages.saveFailed));
         return;
       }
-      Keyboard.dismiss();
       resetForm({values: EMPTY_FEEDBACK_FORM});
       dispatch(showToast(messages.submitted));
     },
