@@ -24,8 +24,8 @@ beforeEach(async () => {
 
 afterEach(() => server.stop());
 
-const openFeedback = async ({services}) => {
-  await runAndSettle(() => services.navigator.push('Settings', {}));
+const openFeedback = async () => {
+  await press('Settings');
   await press(/^Send feedback/);
 };
 
@@ -36,7 +36,7 @@ const launchToFeedback = async (overrides = {}) => {
     feedbackClient,
     ...overrides,
   });
-  await openFeedback(app);
+  await openFeedback();
   return app;
 };
 
@@ -183,7 +183,8 @@ describe('form', () => {
     await typeMessage(TEXT);
     await press('Back');
 
-    await openFeedback(await relaunchApp(app));
+    await relaunchApp(app);
+    await openFeedback();
 
     expect(getMessageField()).toHaveDisplayValue(TEXT);
   });

@@ -1,6 +1,7 @@
 export const openFeedback = async phone => {
-  await phone.launch();
-  await phone.control(({device}) => device.navigator.push('Feedback', {}));
+  await phone.launchToCamera();
+  await phone.press('Settings');
+  await phone.press(/^Send feedback/);
 };
 
 export const sendFeedback = async (phone, text) => {

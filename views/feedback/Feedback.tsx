@@ -1,12 +1,13 @@
 import {useState} from 'react';
 import {useIntl} from 'react-intl';
-import {Keyboard} from 'react-native';
+import {Keyboard, StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {FormSection} from '../../components/forms/FormSection';
 import {TextArea} from '../../components/forms/TextArea';
 import {ScrollScreen} from '../../components/ScrollScreen';
 import {countCharacters, MAX_FEEDBACK_LENGTH} from '../../domain/feedback';
+import {spacing} from '../../helpers/theme';
 import {selectFeedbackDrafts} from '../../store/feedback';
 import {deleteFeedback} from '../../store/feedbackQueue';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
@@ -55,6 +56,7 @@ export const Feedback = () => {
             label={formatMessage(messages.send)}
             isBusy={isSubmitting}
             onPress={submitForm}
+            style={styles.sendButton}
           />
         }>
         <CategoryField
@@ -104,3 +106,5 @@ export const Feedback = () => {
     </>
   );
 };
+
+const styles = StyleSheet.create({sendButton: {marginRight: spacing.sm}});
