@@ -90,6 +90,15 @@ describe('a collage', () => {
     expect(exif).not.toHaveProperty('FocalLengthIn35mmFormat');
   });
 
+  it('gains no focal length from an edit', async () => {
+    const collage = await renderer.renderCollage(COLLAGE_REQUEST);
+
+    const edit = await renderJpeg(Buffer.from(collage.jpegBase64, 'base64'));
+
+    const exif = await readExif(edit.jpegBase64);
+    expect(exif).not.toHaveProperty('FocalLengthIn35mmFormat');
+  });
+
   it('decodes one source at a time', async () => {
     const tracker = trackSkiaObjects();
 

@@ -36,14 +36,14 @@ const compileEffect = (transformSource: string): SkRuntimeEffect => {
 };
 
 const MATRIX_SOURCE = `
-uniform float matrix[20];
+uniform float m[20];
 
 float3 applyMatrix(float3 color) {
   return saturate(
-    color.r * float3(matrix[0], matrix[5], matrix[10]) +
-    color.g * float3(matrix[1], matrix[6], matrix[11]) +
-    color.b * float3(matrix[2], matrix[7], matrix[12]) +
-    float3(matrix[4], matrix[9], matrix[14]));
+    color.r * float3(m[0], m[5], m[10]) +
+    color.g * float3(m[1], m[6], m[11]) +
+    color.b * float3(m[2], m[7], m[12]) +
+    float3(m[4], m[9], m[14]));
 }`;
 
 /** Equals `ColorFilter.MakeMatrix`, which a paint can apply only after its shader. */
@@ -55,14 +55,14 @@ float3 transform(float3 color, float2 position) {
 /** Applies the matrix in linear light. SkSL's `toLinearSrgb` is a no-op on a phone's untagged surfaces. */
 export const LINEAR_MATRIX_EFFECT = compileEffect(`${MATRIX_SOURCE}
 float3 transform(float3 color, float2 position) {
-  float3 linear = applyMatrix(mix(
+  float3 light = applyMatrix(mix(
     color / 12.92,
     pow((color + 0.055) / 1.055, float3(2.4)),
     step(0.04045, color)));
   return mix(
-    linear * 12.92,
-    1.055 * pow(linear, float3(1.0 / 2.4)) - 0.055,
-    step(0.0031308, linear));
+    light * 12.92,
+    1.055 * pow(light, float3(1.0 / 2.4)) - 0.055,
+    step(0.0031308, light));
 }`);
 
 /** The weights peak at 1 for luma 0.2, 0.5 and 0.8, and leave black and white neutral. */
@@ -139,8 +139,8 @@ float3 transform(float3 color, float2 position) {
   float3 sum = color;
   float2 direction = float2(radius, 0.0);
   for (int index = 0; index < 8; index++) {
-    float distance = mod(float(index), 2.0) < 0.5 ? 0.7 : 1.3;
-    float3 neighbor = image.eval(position + direction * distance).rgb;
+    float ringScale = mod(float(index), 2.0) < 0.5 ? 0.7 : 1.3;
+    float3 neighbor = image.eval(position + direction * ringScale).rgb;
     float neighborLuma = getLuma(neighbor);
     range = float2(min(range.x, neighborLuma), max(range.y, neighborLuma));
     sum += neighbor;

@@ -22,6 +22,7 @@ const COPIED_PHOTO_TAGS = [
   TAG.focalLength,
 ];
 
+const SOFTWARE_NAME = 'Sixprime';
 const UPRIGHT_ORIENTATION = 1;
 const SRGB_COLOR_SPACE = 1;
 const DATE_TIME_PATTERN = /^[1-9]\d{3}:\d\d:\d\d \d\d:\d\d:\d\d/;
@@ -80,6 +81,11 @@ const createTimeFields = (fields: ExifField[], captureTime: CaptureTime) => {
   ];
 };
 
+/** A collage has no focal length, and neither has an edit of one. */
+const isCollage = ({imageFields, photoFields}: Exif): boolean =>
+  matchText(imageFields, TAG.software, /^\w+/) === SOFTWARE_NAME &&
+  !findField(photoFields, TAG.focalLengthIn35mmFilm);
+
 /** Returns the EXIF of a saved photo whose source has `sourceExif`. */
 export const createOutputExif = (
   sourceExif: Exif,
@@ -88,7 +94,7 @@ export const createOutputExif = (
   imageFields: [
     ...copyFields(sourceExif.imageFields, COPIED_IMAGE_TAGS),
     createShortField(TAG.orientation, UPRIGHT_ORIENTATION),
-    createTextField(TAG.software, 'Sixprime'),
+    createTextField(TAG.software, SOFTWARE_NAME),
   ],
   photoFields: [
     ...copyFields(sourceExif.photoFields, COPIED_PHOTO_TAGS),
@@ -101,7 +107,9 @@ export const createOutputExif = (
     createShortField(TAG.colorSpace, SRGB_COLOR_SPACE),
     createShortField(TAG.pixelXDimension, size.width),
     createShortField(TAG.pixelYDimension, size.height),
-    ...(focalMm ? [createShortField(TAG.focalLengthIn35mmFilm, focalMm)] : []),
+    ...(focalMm && !isCollage(sourceExif)
+      ? [createShortField(TAG.focalLengthIn35mmFilm, focalMm)]
+      : []),
   ],
 });
 
