@@ -102,14 +102,10 @@ export const pressAndroidBack = async () => {
 export const launchApp = async (fakes = createTestServices()) => {
   mockNativeComponents();
   const services = {...fakes, navigator: createNavigator()};
-  let storePromise;
-  render(
-    <ApplicationMock
-      entryPoint={() => {
-        storePromise = startApp(services);
-      }}
-    />,
-  );
+  const storePromise = startApp(services);
+  // The mock keeps the previous test's layout, so the new root is set before rendering.
+  await jest.advanceTimersByTimeAsync(50);
+  render(<ApplicationMock entryPoint={() => {}} />);
   await advanceTime();
   return {services, store: await storePromise};
 };
