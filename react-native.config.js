@@ -1,7 +1,10 @@
+const UNLINKED = {platforms: {android: null, ios: null}};
+
 module.exports = {
   assets: ['assets/fonts', 'node_modules/@ant-design/icons-react-native/fonts'],
+  // These back parts of react-native-ui-lib that Sixprime does not use.
   dependencies: {
-    // Backs react-native-ui-lib's text measurement, which Sixprime does not call.
-    'wix-react-native-text-size': {platforms: {android: null, ios: null}},
+    'uilib-native': UNLINKED,
+    'wix-react-native-text-size': UNLINKED,
   },
 };

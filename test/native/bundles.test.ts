@@ -1,8 +1,14 @@
 import path from 'node:path';
 import {PLATFORMS, readText} from './projectFiles';
 
-const APIS_THAT_HERMES_LACKS =
-  /\.(toSorted|isSubsetOf|isSupersetOf|symmetricDifference)\(|\b(Object|Map)\.groupBy\b|\bArray\.fromAsync\b|\bPromise\.withResolvers\b|\bIntl\.(Locale|ListFormat|RelativeTimeFormat|DisplayNames|Segmenter|DurationFormat)\b|\b(formatList|formatRelativeTime|formatDisplayName|formatNumberToParts|formatDateTimeRange)\(|\.(keys|values|entries)\(\)\.(map|filter|find|some|every|reduce|toArray|forEach)\(/;
+const CALLS_THAT_HERMES_LACKS = [
+  /\.(toSorted|isSubsetOf|isSupersetOf|symmetricDifference)\(/,
+  /\b(Object\.groupBy|Map\.groupBy|Array\.fromAsync|Promise\.withResolvers)\(/,
+  /\.(keys|values|entries)\(\)\.(map|filter|find|some|every|reduce|toArray|forEach)\(/,
+  /\bIntl\.(Locale|ListFormat|RelativeTimeFormat|DisplayNames|Segmenter|DurationFormat)\(/,
+  // react-intl's wrappers of missing Intl APIs.
+  /\bformat(List|RelativeTime|DisplayName|NumberToParts|DateTimeRange)\(/,
+];
 
 /** Reads the output of `npm run bundle`. */
 const listModules = platform => {
@@ -36,10 +42,20 @@ describe.each(PLATFORMS)('the %s release bundle', platform => {
     ).toEqual([]);
   });
 
+  it('does not use uilib-native, whose native code is not linked', () => {
+    expect(listPaths(/^node_modules\/uilib-native\//)).toEqual([]);
+  });
+
+  it('evaluates a screen only when it is first shown', () => {
+    const bundle = readText(`build/bundles/${platform}/index.js`);
+
+    expect(bundle).toMatch(/Settings: \(\) => _\$\$_REQUIRE\(/);
+  });
+
   it('has no app module that calls an API that Hermes lacks', () => {
     const offendingPaths = modules
       .filter(module => !module.path.startsWith('node_modules/'))
-      .filter(module => APIS_THAT_HERMES_LACKS.test(module.source))
+      .filter(module => CALLS_THAT_HERMES_LACKS.some(call => call.test(module.source)))
       .map(module => module.path);
 
     expect(offendingPaths).toEqual([]);
