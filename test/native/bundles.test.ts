@@ -55,7 +55,9 @@ describe.each(PLATFORMS)('the %s release bundle', platform => {
   it('has no app module that calls an API that Hermes lacks', () => {
     const offendingPaths = modules
       .filter(module => !module.path.startsWith('node_modules/'))
-      .filter(module => CALLS_THAT_HERMES_LACKS.some(call => call.test(module.source)))
+      .filter(module =>
+        CALLS_THAT_HERMES_LACKS.some(call => call.test(module.source)),
+      )
       .map(module => module.path);
 
     expect(offendingPaths).toEqual([]);
