@@ -15,7 +15,7 @@ import {Viewer} from '../views/viewer/Viewer';
 import {Welcome} from '../views/welcome/Welcome';
 
 type ScreenLoaders = {
-  [Name in ScreenName]?: () => ComponentType<ScreenParams[Name]>;
+  [Name in ScreenName]: () => ComponentType<ScreenParams[Name]>;
 };
 
 // Metro's inline requires evaluate a screen's module when its loader is first called.

@@ -12,7 +12,7 @@ const registerScreen = <Name extends ScreenName>(
   store: AppStore,
 ) =>
   services.navigator.registerScreen(name, () => {
-    const Screen = SCREEN_LOADERS[name]!();
+    const Screen = SCREEN_LOADERS[name]();
     return ({screenId, params}) => (
       <ScreenProviders services={services} store={store} screenId={screenId}>
         <Screen {...params} />

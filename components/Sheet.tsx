@@ -27,6 +27,7 @@ import {
   spacing,
   TRANSITION_MS,
 } from '../helpers/theme';
+import {Touchable} from './Touchable';
 
 const DRAG_START_DISTANCE = 12;
 const DISMISS_DISTANCE = 80;
@@ -79,12 +80,7 @@ export const Sheet = ({
           entering={FadeIn.duration(TRANSITION_MS)}
           exiting={FadeOut.duration(TRANSITION_MS)}
           style={[fillParent, backdrop === 'dimmed' && styles.dimmed]}>
-          <Pressable
-            role="button"
-            aria-label={formatMessage(commonMessages.close)}
-            onPress={onClose}
-            style={fillParent}
-          />
+          <Pressable aria-hidden onPress={onClose} style={fillParent} />
         </Animated.View>
       )}
       <Animated.View
@@ -103,7 +99,13 @@ export const Sheet = ({
               {paddingBottom: Math.max(insets.bottom, spacing.lg)},
               dragStyle,
             ]}>
-            <View style={styles.handle} />
+            <Touchable
+              aria-label={formatMessage(commonMessages.close)}
+              hitSlop={spacing.md}
+              onPress={onClose}
+              style={styles.handleTarget}>
+              <View style={styles.handle} />
+            </Touchable>
             {children}
           </Animated.View>
         </GestureDetector>
@@ -131,11 +133,10 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.sheet,
   },
+  handleTarget: {alignSelf: 'center', padding: spacing.sm},
   handle: {
-    alignSelf: 'center',
     width: 36,
     height: 4,
-    marginVertical: spacing.sm,
     borderRadius: radii.round,
     backgroundColor: colors.raised,
   },

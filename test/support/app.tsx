@@ -114,7 +114,10 @@ export const launchApp = async (fakes = createTestServices()) => {
 export const relaunchApp = async ({services}) => {
   await advanceTime();
   screen.unmount();
+  // Clearing the timers also rewinds Jest's clock.
+  const nowMs = Date.now();
   jest.clearAllTimers();
+  jest.setSystemTime(nowMs);
   const fakes = createTestServices({
     files: services.fileStorage.files,
     values: services.keyValueStore.values,
