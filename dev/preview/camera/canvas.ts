@@ -4,9 +4,6 @@ const JPEG_QUALITY = 0.95;
 const FRAME_INTERVAL_MS = 1000 / 30;
 const VIDEO_BITS_PER_SECOND = 8e6;
 
-// Makes up for the frames that MediaRecorder drops as it starts and stops.
-const TRAILING_DURATION_MS = 200;
-
 export const createContext = (size: Size): CanvasRenderingContext2D => {
   const canvas = document.createElement('canvas');
   canvas.width = size.width;
@@ -46,7 +43,6 @@ export const recordCanvas = (
   const intervalId = setInterval(drawFrame, FRAME_INTERVAL_MS);
 
   return async () => {
-    await new Promise(resolve => setTimeout(resolve, TRAILING_DURATION_MS));
     clearInterval(intervalId);
     recorder.stop();
     stream.getTracks().forEach(track => track.stop());

@@ -18,6 +18,9 @@ const VIDEO_SIZE: Size = {width: 1080, height: 1920};
 const SWAY_AMPLITUDE_PX = 2;
 const SWAY_PERIOD_MS = 2000;
 
+// Makes up for the frames that MediaRecorder drops as it starts and stops.
+const TRAILING_DURATION_MS = 300;
+
 const DEFAULT_SCENE_NAME = 'mountain_path';
 
 /** The files in dev/scenes, which the preview serves at its root. */
@@ -101,13 +104,17 @@ export const createPreviewCamera = async (fileStorage: FakeFileStorage) => {
     startEncoder: () => {
       const context = createUprightContext(VIDEO_SIZE);
       const startedAtMs = performance.now();
-      return recordCanvas(context, () => {
+      const stopRecording = recordCanvas(context, () => {
         const phase = (performance.now() - startedAtMs) / SWAY_PERIOD_MS;
         drawScene(context, scene.get().bitmap, {
           ...getSceneView(),
           offsetXPx: SWAY_AMPLITUDE_PX * Math.sin(2 * Math.PI * phase),
         });
       });
+      return async () => {
+        await new Promise(resolve => setTimeout(resolve, TRAILING_DURATION_MS));
+        return stopRecording();
+      };
     },
   };
 

@@ -6,13 +6,24 @@ import {toBlob} from '../browserStorage';
 import {applyLut} from './applyLut';
 import {createContext, encodeJpeg, recordCanvas} from './canvas';
 
-const waitForEvent = (video: HTMLVideoElement, type: 'loadeddata' | 'ended') =>
-  new Promise((resolve, reject) => {
-    video.addEventListener(type, resolve);
+/** Resolves when `subscribe` calls back, and rejects if the video fails first. */
+const waitForCallback = (
+  video: HTMLVideoElement,
+  subscribe: (callback: () => void) => void,
+) =>
+  new Promise<void>((resolve, reject) => {
+    subscribe(resolve);
     video.addEventListener('error', () =>
       reject(new Error(`The video is not playable: ${video.error?.message}`)),
     );
   });
+
+// At 'loadeddata' the first frame can still draw as black.
+const waitForFirstFrame = (video: HTMLVideoElement) =>
+  waitForCallback(video, callback => video.requestVideoFrameCallback(callback));
+
+const waitForEnd = (video: HTMLVideoElement) =>
+  waitForCallback(video, callback => video.addEventListener('ended', callback));
 
 const getVideoSize = (video: HTMLVideoElement) => ({
   width: video.videoWidth,
@@ -35,7 +46,7 @@ export const createPreviewVideoExporter = (
     video.muted = true;
     video.src = URL.createObjectURL(blob);
     try {
-      await waitForEvent(video, 'loadeddata');
+      await waitForFirstFrame(video);
       return await operation(video);
     } finally {
       URL.revokeObjectURL(video.src);
@@ -70,7 +81,7 @@ export const createPreviewVideoExporter = (
           onProgress(video.currentTime / video.duration);
         });
         try {
-          await Promise.all([video.play(), waitForEvent(video, 'ended')]);
+          await Promise.all([video.play(), waitForEnd(video)]);
         } finally {
           fileStorage.writeBytes(outputPath, await stopRecording());
         }
