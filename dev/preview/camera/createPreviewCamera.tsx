@@ -64,23 +64,30 @@ export const createPreviewCamera = async (fileStorage: FakeFileStorage) => {
     video: createObservable(VIDEO_SIZE),
   };
 
-  const getSceneView = () => ({
-    zoom:
-      (state.feedConfig.get()?.lensFocalMm ?? BASE_FOCAL_MM) / BASE_FOCAL_MM,
-    exposureEv: state.exposureEv.get(),
-  });
+  // A scene file is the sensor's whole frame, whichever lens is in use.
+  const getSceneView = () => {
+    const lensFocalMm = state.feedConfig.get()?.lensFocalMm ?? BASE_FOCAL_MM;
+    return {
+      zoom: scene.get().sensorJpeg ? 1 : lensFocalMm / BASE_FOCAL_MM,
+      exposureEv: state.exposureEv.get(),
+    };
+  };
   const createUprightContext = (frameSize: Size) =>
     createContext(rotateSize(frameSize, state.glyphRotation.get()));
 
   const Picture = ({liveFrame}: PictureProps) => {
     const config = useObservable(state.feedConfig);
-    useObservable(state.exposureEv);
+    const mode = config?.mode ?? 'photo';
+    const {bitmap, sensorJpeg} = useObservable(scene);
+    const rotation = useObservable(state.glyphRotation);
+    const exposureEv = useObservable(state.exposureEv);
     return (
       <ScenePicture
-        {...getSceneView()}
-        scene={useObservable(scene).bitmap}
-        frameSize={useObservable(frameSizes[config?.mode ?? 'photo'])}
-        rotation={useObservable(state.glyphRotation)}
+        zoom={getSceneView().zoom}
+        exposureEv={exposureEv}
+        scene={bitmap}
+        frameSize={useObservable(frameSizes[mode])}
+        rotation={sensorJpeg && mode === 'photo' ? 0 : rotation}
         isMirrored={config?.position === 'front'}
         liveFrame={liveFrame}
       />
