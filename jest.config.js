@@ -21,6 +21,7 @@ module.exports = {
   setupFiles: [
     'react-native-gesture-handler/jestSetup.js',
     '@shopify/react-native-skia/jestSetup.js',
+    '@shopify/flash-list/jestSetup.js',
   ],
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.tsx'],
   testMatch: ['**/*.test.{ts,tsx}'],

@@ -2,7 +2,6 @@ import {StyleSheet} from 'react-native';
 import {
   centerContent,
   type colors,
-  MIN_TARGET_SIZE,
   spacing,
 } from '../../helpers/theme';
 import {Icon, type IconName} from '../icons/Icon';
@@ -34,7 +33,7 @@ export const ActionButton = ({
     style={[styles.button, style]}
     {...props}>
     <Icon name={icon} color={isActive ? 'accent' : color} isFilled={isActive} />
-    <Text variant="micro" color="textSecondary" numberOfLines={1}>
+    <Text variant="micro" color="textSecondary" numberOfLines={1} style={styles.label}>
       {label}
     </Text>
   </Touchable>
@@ -43,9 +42,10 @@ export const ActionButton = ({
 const styles = StyleSheet.create({
   button: {
     ...centerContent,
-    flexGrow: 1,
+    flex: 1,
     gap: spacing.xs,
-    minWidth: MIN_TARGET_SIZE + spacing.xs,
     height: ACTION_BUTTON_HEIGHT,
   },
+  // With large text, a long label extends into its neighbours' margins.
+  label: {minWidth: 84, textAlign: 'center', pointerEvents: 'none'},
 });

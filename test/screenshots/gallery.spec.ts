@@ -1,5 +1,6 @@
 import {expect, test} from '../support/browser';
 import {
+  closeSheet,
   getTiles,
   launchToSampleGallery,
   openTile,
@@ -15,7 +16,7 @@ test('Gallery', async ({phone}) => {
   await saveScreenshot(phone, 'gallery-selection');
   await phone.press('Delete');
   await saveScreenshot(phone, 'gallery-delete');
-  await phone.press('Cancel');
+  await closeSheet(phone);
   await getTiles(phone).nth(2).tap();
   await phone.press('Collage');
   await saveScreenshot(phone, 'gallery-selection-explained');
@@ -69,8 +70,7 @@ test('Gallery with unsaved captures', async ({phone}) => {
   await saveScreenshot(phone, 'gallery-item-failed');
   await phone.press(/Not saved/);
   await saveScreenshot(phone, 'gallery-item-failed-sheet');
-  await phone.press('Discard');
-  await phone.press('Cancel');
+  await closeSheet(phone);
 
   await phone.press('Favorites', 'radio');
   await phone.press('Select');

@@ -1,5 +1,6 @@
 import {expect, test} from '../support/browser';
 import {
+  closeSheet,
   launchToSampleGallery,
   openTile,
   selectTiles,
@@ -19,11 +20,10 @@ test('Viewer', async ({phone}) => {
   await saveScreenshot(phone, 'viewer-photo');
   await phone.press('Info');
   await saveScreenshot(phone, 'viewer-info');
-  await phone.press('Close');
+  await closeSheet(phone);
   await phone.press('Delete');
   await saveScreenshot(phone, 'viewer-delete');
-  await phone.press('Cancel');
-  await expect(phone.getControl('Cancel')).toBeHidden();
+  await closeSheet(phone);
 
   const touch = await startTouch(
     phone.page,

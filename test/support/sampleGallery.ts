@@ -24,3 +24,9 @@ export const selectTiles = async (phone, indexes) => {
     await getTiles(phone).nth(index).tap();
   }
 };
+
+/** Waits for the sheet to leave, because Playwright scrolls the page to reach a covered control. */
+export const closeSheet = async phone => {
+  await phone.control(({device}) => device.navigator.pressBack());
+  await expect(phone.page.getByRole('dialog')).toHaveCount(0);
+};

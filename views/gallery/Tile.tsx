@@ -99,7 +99,7 @@ const styles = StyleSheet.create({
     width: 22,
     height: 22,
     borderRadius: radii.round,
-    borderWidth: 1.5,
+    borderWidth: 2,
     borderColor: colors.text,
     boxShadow: `0 0 3px ${colors.scrim}`,
   },

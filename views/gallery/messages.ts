@@ -36,7 +36,7 @@ export const emptyBodyMessages = createMessages('gallery.emptyBody', {
   all: 'Your photos and videos will appear here.',
   photos: 'The photos you take will appear here.',
   videos: 'Switch the camera to Video to record one.',
-  favorites: 'Tap the heart on a photo or video to keep it here.',
+  favorites: 'Tap the heart on a shot to keep it here.',
 });
 
 export const sortMessages = createMessages('gallery.sort', {

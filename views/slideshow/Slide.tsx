@@ -33,8 +33,8 @@ export const Slide = ({photo, isShown, onError}: Props) => {
   return (
     <Animated.View testID="slide" style={[styles.slide, fadeStyle]}>
       <Image
-        source={uri}
-        placeholder={thumbnailUri}
+        source={uri === null ? null : {uri}}
+        placeholder={thumbnailUri === null ? null : {uri: thumbnailUri}}
         contentFit="contain"
         placeholderContentFit="contain"
         cachePolicy="memory"

@@ -30,7 +30,7 @@ export const InfoSheet = ({item, onClose}: Props) => {
         <View style={styles.cards}>
           {getHeadlineFacts(intl, item).map(({label, value}) => (
             <View key={label} accessible style={styles.card}>
-              <Text variant="number" numberOfLines={1}>
+              <Text variant="number" numberOfLines={1} style={styles.cardValue}>
                 {value}
               </Text>
               <Text variant="micro" color="textSecondary" numberOfLines={1}>
@@ -66,6 +66,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.control,
   },
+  cardValue: {fontSize: 20, lineHeight: 24},
   row: {
     minHeight: MIN_TARGET_SIZE + 2,
     flexDirection: 'row',

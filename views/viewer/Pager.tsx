@@ -1,6 +1,6 @@
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {useIntl} from 'react-intl';
-import {type AccessibilityActionEvent, View} from 'react-native';
+import {type AccessibilityActionEvent, StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import {type SharedValue, useSharedValue} from 'react-native-reanimated';
 import {formatItemLabel} from '../../components/media/formatItem';
@@ -133,7 +133,7 @@ export const Pager = ({
         onAccessibilityAction={runAccessibilityAction}
         onAccessibilityEscape={close}
         collapsable={false}
-        style={fillParent}>
+        style={styles.pager}>
         {items.slice(firstIndex, index + 2).map((pageItem, offset) => (
           <Page
             key={pageItem.id}
@@ -158,3 +158,5 @@ export const Pager = ({
     </GestureDetector>
   );
 };
+
+const styles = StyleSheet.create({pager: {...fillParent, overflow: 'hidden'}});
