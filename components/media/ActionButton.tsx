@@ -1,9 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {
-  centerContent,
-  type colors,
-  spacing,
-} from '../../helpers/theme';
+import {centerContent, type colors, spacing} from '../../helpers/theme';
 import {Icon, type IconName} from '../icons/Icon';
 import {Text} from '../Text';
 import {Touchable, type TouchableProps} from '../Touchable';
@@ -33,7 +29,11 @@ export const ActionButton = ({
     style={[styles.button, style]}
     {...props}>
     <Icon name={icon} color={isActive ? 'accent' : color} isFilled={isActive} />
-    <Text variant="micro" color="textSecondary" numberOfLines={1} style={styles.label}>
+    <Text
+      variant="micro"
+      color="textSecondary"
+      numberOfLines={1}
+      style={styles.label}>
       {label}
     </Text>
   </Touchable>

@@ -1,5 +1,5 @@
 import {useIntl} from 'react-intl';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import Animated, {FadeIn} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Button} from '../../components/Button';
@@ -7,8 +7,10 @@ import {IconButton} from '../../components/IconButton';
 import {mediaMessages} from '../../components/media/messages';
 import {TopBar} from '../../components/TopBar';
 import {useScreen} from '../../helpers/screen';
-import {colors, fillParent, spacing, TRANSITION_MS} from '../../helpers/theme';
+import {colors, spacing, TRANSITION_MS} from '../../helpers/theme';
 import {messages} from './messages';
+
+const FADE_IN = FadeIn.duration(TRANSITION_MS);
 
 interface Props {
   position: number;
@@ -21,10 +23,8 @@ export const PauseControls = ({position, count, onResume}: Props) => {
   const insets = useSafeAreaInsets();
   const {close} = useScreen();
   return (
-    <Animated.View
-      entering={FadeIn.duration(TRANSITION_MS)}
-      style={styles.controls}>
-      <View style={styles.topBar}>
+    <>
+      <Animated.View entering={FADE_IN} style={styles.topBar}>
         <TopBar
           title={formatMessage(messages.paused)}
           subtitle={formatMessage(mediaMessages.position, {position, count})}
@@ -36,23 +36,21 @@ export const PauseControls = ({position, count, onResume}: Props) => {
             />
           }
         />
-      </View>
-      <Button
-        icon="playFilled"
-        label={formatMessage(messages.resume)}
-        onPress={onResume}
-        style={[styles.resume, {marginBottom: insets.bottom + spacing.xl}]}
-      />
-    </Animated.View>
+      </Animated.View>
+      <Animated.View
+        entering={FADE_IN}
+        style={[styles.resume, {bottom: insets.bottom + spacing.xl}]}>
+        <Button
+          icon="playFilled"
+          label={formatMessage(messages.resume)}
+          onPress={onResume}
+        />
+      </Animated.View>
+    </>
   );
 };
 
 const styles = StyleSheet.create({
-  controls: {
-    ...fillParent,
-    justifyContent: 'space-between',
-    pointerEvents: 'box-none',
-  },
   topBar: {backgroundColor: colors.overlay},
-  resume: {alignSelf: 'center'},
+  resume: {position: 'absolute', alignSelf: 'center'},
 });

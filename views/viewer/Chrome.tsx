@@ -63,14 +63,10 @@ export const Chrome = ({
   );
 
   return (
-    <Animated.View
+    <View
       aria-hidden={!isVisible}
-      style={[
-        styles.chrome,
-        isVisible ? styles.interactive : styles.inert,
-        fadeStyle,
-      ]}>
-      <View style={styles.bar}>
+      style={[styles.chrome, isVisible ? styles.interactive : styles.inert]}>
+      <Animated.View style={[styles.bar, fadeStyle]}>
         <TopBar
           title={formatDay(intl, item.createdAt, clock.getNowMs())}
           subtitle={formatDate(intl, item.createdAt, 'p')}
@@ -83,10 +79,11 @@ export const Chrome = ({
             />
           }
         />
-      </View>
-      <View
+      </Animated.View>
+      <Animated.View
         style={[
           styles.bar,
+          fadeStyle,
           {
             paddingBottom: insets.bottom,
             paddingLeft: insets.left,
@@ -106,8 +103,8 @@ export const Chrome = ({
             />
           </View>
         </View>
-      </View>
-    </Animated.View>
+      </Animated.View>
+    </View>
   );
 };
 
