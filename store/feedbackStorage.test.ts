@@ -1,6 +1,6 @@
 import {startStandInFeedbackServer} from '../test/standInFeedbackServer';
 import {launchFeedbackQueue} from '../test/support/feedbackQueue';
-import {deleteFeedback} from './feedbackQueue';
+import {deleteFeedback, startFeedbackQueue} from './feedbackQueue';
 
 let server;
 let queue;
@@ -54,6 +54,16 @@ it.each([
   const relaunched = await relaunch({isOnline: false});
 
   expect(relaunched.getDrafts()).toMatchObject([{text: 'This one is intact'}]);
+});
+
+it('starts the queue when the keys cannot be listed', async () => {
+  jest
+    .spyOn(queue.keyValueStore, 'getAllKeys')
+    .mockRejectedValue(new Error('EIO'));
+
+  await expect(
+    queue.store.dispatch(startFeedbackQueue()),
+  ).resolves.toBeUndefined();
 });
 
 it('rejects a submission that cannot be stored', async () => {

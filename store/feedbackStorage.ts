@@ -14,7 +14,7 @@ export const eraseDraft = (
   draftId: string,
 ): Promise<void> => keyValueStore.removeItem(KEY_PREFIX + draftId);
 
-/** Skips a draft that is unreadable or invalid, and leaves it stored. */
+/** Skips what is unreadable or invalid, and leaves it stored for the next launch. */
 export const readDrafts = async (
   keyValueStore: KeyValueStore,
 ): Promise<FeedbackDraft[]> => {
@@ -22,7 +22,7 @@ export const readDrafts = async (
     feedbackDraftSchema.validateSync(
       JSON.parse((await keyValueStore.getItem(key)) ?? 'null'),
     );
-  const keys = await keyValueStore.getAllKeys();
+  const keys = await keyValueStore.getAllKeys().catch((): string[] => []);
   const results = await Promise.allSettled(
     keys.filter(key => key.startsWith(KEY_PREFIX)).map(readDraft),
   );
