@@ -19,6 +19,7 @@ const createMetrics = (
 
 export const PHONE_METRICS = {
   '360x640': createMetrics(360, 640, 24, 16),
+  '360x800': createMetrics(360, 800, 24, 16),
   '390x844': createMetrics(390, 844, 47, 34),
   '430x932': createMetrics(430, 932, 59, 34),
 };

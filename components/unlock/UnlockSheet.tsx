@@ -37,10 +37,16 @@ export const UnlockSheet = ({feature, onUnlock, onClose}: Props) => {
   return (
     <Sheet
       label={formatMessage(messages.overline)}
-      // The guide behind the sheet previews the focal length.
-      backdrop={feature.kind === 'focal' ? 'clear' : 'dimmed'}
+      // The picture behind the sheet previews a focal length or a mood.
+      backdrop={
+        feature.kind === 'focal' || feature.kind === 'mood' ? 'clear' : 'dimmed'
+      }
       onClose={onClose}>
-      {hasAccess ? <UnlockCountdown onDone={onClose} /> : <UnlockOffer feature={feature} />}
+      {hasAccess ? (
+        <UnlockCountdown onDone={onClose} />
+      ) : (
+        <UnlockOffer feature={feature} />
+      )}
     </Sheet>
   );
 };

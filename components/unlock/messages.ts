@@ -8,7 +8,7 @@ export const messages = createMessages('unlock', {
   watermarkTitle: 'Sign your photos',
   allTitle: 'Every lens, every look',
   offerBody:
-    'One unlock opens 50, 85 and 135 mm, three more moods, colour grading and the watermark.',
+    'Opens 50, 85 and 135 mm, three more moods, colour grading and the watermark.',
   watchAd: 'Watch ad to unlock for 30 min',
   subscribe: 'Subscribe',
   adUnavailable: 'Ad unavailable, try again later',

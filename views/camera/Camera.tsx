@@ -1,6 +1,5 @@
 import {useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {UnlockSheet} from '../../components/unlock/UnlockSheet';
 import {useScreen} from '../../helpers/screen';
 import {useLayoutSize} from '../../helpers/useLayoutSize';
@@ -18,11 +17,10 @@ import {useShutter} from './useShutter';
 import {Viewfinder} from './viewfinder/Viewfinder';
 
 export const Camera = () => {
-  const insets = useSafeAreaInsets();
   const dispatch = useAppDispatch();
   const {isVisible} = useScreen();
   const device = useCameraDevice();
-  const look = useLook();
+  const look = useLook(device.lens?.lensFocalMm);
   const liveColor = useLiveColor(device, look);
   const shutter = useShutter(device);
   const controlsLayout = useLayoutSize();
@@ -43,9 +41,7 @@ export const Camera = () => {
 
   return (
     <View style={styles.fill}>
-      <View
-        aria-hidden={isSheetOpen}
-        style={[styles.fill, {paddingTop: insets.top}]}>
+      <View aria-hidden={isSheetOpen} style={styles.fill}>
         <TopControls
           device={device}
           isRecording={shutter.isRecording}
@@ -79,7 +75,6 @@ export const Camera = () => {
         <ColorPanel
           look={look}
           liveColor={liveColor}
-          lens={device.lens}
           onLayout={panelLayout.onLayout}
         />
       )}

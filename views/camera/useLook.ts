@@ -1,7 +1,11 @@
 import {useMemo, useState} from 'react';
 import type {AdvancedFeature} from '../../domain/access';
 import type {MoodId} from '../../domain/color';
-import {isAdvancedFocalLength} from '../../domain/focal';
+import {
+  BASE_FOCAL_MM,
+  getGuideRect,
+  isAdvancedFocalLength,
+} from '../../domain/focal';
 import {applyMood, isAdvancedMood} from '../../domain/moods';
 import {selectHasAdvancedAccess} from '../../store/access';
 import {selectCaptureSettings} from '../../store/captureSettings';
@@ -12,7 +16,7 @@ import {updateSettings} from '../../store/settings';
 export type ColorTab = 'mood' | 'grade';
 
 /** The focal length and color on screen, and the choices that change them. A locked choice is previewed. */
-export const useLook = () => {
+export const useLook = (lensFocalMm = BASE_FOCAL_MM) => {
   const dispatch = useAppDispatch();
   const hasAccess = useAppSelector(selectHasAdvancedAccess);
   const settings = useAppSelector(
@@ -57,6 +61,7 @@ export const useLook = () => {
     focalMm,
     /** Unlike `focalMm`, never a preview, so that a locked chip does not switch lenses. */
     captureFocalMm: settings.focalMm,
+    guideRect: getGuideRect(focalMm, lensFocalMm),
     color,
     isMagnified,
     /** Null while the Colour panel is closed. */

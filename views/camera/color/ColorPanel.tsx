@@ -11,7 +11,6 @@ import {
   TONE_RANGES,
 } from '../../../domain/color';
 import {spacing} from '../../../helpers/theme';
-import type {ActiveLens} from '../../../services/camera';
 import {useAppDispatch} from '../../../store/hooks';
 import {updateSettings} from '../../../store/settings';
 import {messages} from '../messages';
@@ -29,11 +28,10 @@ const MAX_WHEEL_SIZE = 112;
 interface Props {
   look: Look;
   liveColor: LiveColor;
-  lens: ActiveLens | null;
   onLayout(event: LayoutChangeEvent): void;
 }
 
-export const ColorPanel = ({look, liveColor, lens, onLayout}: Props) => {
+export const ColorPanel = ({look, liveColor, onLayout}: Props) => {
   const {formatMessage} = useIntl();
   const dispatch = useAppDispatch();
   const {width, height} = useSafeAreaFrame();
@@ -99,7 +97,7 @@ export const ColorPanel = ({look, liveColor, lens, onLayout}: Props) => {
           </View>
         ) : (
           <>
-            <LiveMoodRow look={look} liveColor={liveColor} lens={lens} />
+            <LiveMoodRow look={look} liveColor={liveColor} />
             <IntensityKnob size={knobSize} {...controlProps} />
           </>
         )}

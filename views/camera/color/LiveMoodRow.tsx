@@ -3,20 +3,17 @@ import {StyleSheet, View} from 'react-native';
 import {useDerivedValue} from 'react-native-reanimated';
 import sampleImageSource from '../../../assets/images/paint_brushes.jpg';
 import {MoodRow} from '../../../components/MoodRow';
-import {BASE_FOCAL_MM, getGuideRect} from '../../../domain/focal';
 import {spacing} from '../../../helpers/theme';
-import type {ActiveLens} from '../../../services/camera';
 import type {LiveColor} from '../useLiveColor';
 import type {Look} from '../useLook';
 
 interface Props {
   look: Look;
   liveColor: LiveColor;
-  lens: ActiveLens | null;
 }
 
 /** The moods on what is inside the guide, or on a sample photo when the camera delivers no frames. */
-export const LiveMoodRow = ({look, liveColor, lens}: Props) => {
+export const LiveMoodRow = ({look, liveColor}: Props) => {
   const {frame, isUnavailable} = liveColor;
   const sampleImage = useImage(isUnavailable ? sampleImageSource : null);
   const image = useDerivedValue(() => sampleImage ?? frame.get());
@@ -25,11 +22,7 @@ export const LiveMoodRow = ({look, liveColor, lens}: Props) => {
     <View style={styles.row}>
       <MoodRow
         image={image}
-        crop={
-          isUnavailable
-            ? undefined
-            : getGuideRect(look.focalMm, lens?.lensFocalMm ?? BASE_FOCAL_MM)
-        }
+        crop={isUnavailable ? undefined : look.guideRect}
         selectedMoodId={look.color.moodId}
         isLocked={look.isMoodLocked}
         onSelect={look.selectMood}

@@ -21,17 +21,19 @@ import {selectHasFailedJobs, selectHasPendingJobs} from '../../../store/jobs';
 import {selectLatestItem} from '../../../store/media';
 import {messages} from '../messages';
 
+const Placeholder = () => <Icon name="picture" color="textSecondary" />;
+
 const Thumbnail = ({item}: {item: MediaItem}) => {
   const uri = useThumbnailUri(item);
-  return (
-    uri && (
-      <Image
-        testID="last-capture"
-        source={{uri}}
-        transition={TRANSITION_MS}
-        style={fillParent}
-      />
-    )
+  return uri ? (
+    <Image
+      testID="last-capture"
+      source={{uri}}
+      transition={TRANSITION_MS}
+      style={fillParent}
+    />
+  ) : (
+    <Placeholder />
   );
 };
 
@@ -54,8 +56,11 @@ export const GalleryButton = ({isDisabled}: {isDisabled: boolean}) => {
       disabled={isDisabled}
       onPress={() => dispatch(openGallery())}>
       <Rotated rotation={camera.useGlyphRotation()} style={styles.tile}>
-        {!isSaving && <Icon name="picture" color="textSecondary" />}
-        {latestItem && <Thumbnail item={latestItem} />}
+        {latestItem ? (
+          <Thumbnail item={latestItem} />
+        ) : (
+          !isSaving && <Placeholder />
+        )}
         <View style={[styles.outline, isSaving && styles.savingOutline]}>
           {isSaving && <Spinner color="text" />}
         </View>

@@ -1,7 +1,6 @@
 import {useIntl} from 'react-intl';
-import {StyleSheet, View} from 'react-native';
+import {TopBar} from '../../../components/TopBar';
 import {useServices} from '../../../helpers/services';
-import {spacing, TOP_BAR_HEIGHT} from '../../../helpers/theme';
 import {selectIsSubscriber, selectUnlock} from '../../../store/access';
 import {useAppDispatch, useAppSelector} from '../../../store/hooks';
 import {selectSettings, updateSettings} from '../../../store/settings';
@@ -27,40 +26,36 @@ export const TopControls = ({device, isRecording, onUnlockPress}: Props) => {
   );
 
   return (
-    <View style={styles.bar}>
-      <View style={styles.side}>
-        <FlashButton device={device} />
-        <GlyphButton
-          role="switch"
-          aria-checked={hasGrid}
-          icon="thirdsGrid"
-          color={hasGrid ? 'accent' : 'text'}
-          label={formatMessage(messages.grid)}
-          disabled={device.hasProblem}
-          onPress={() => dispatch(updateSettings({grid: !hasGrid}))}
-        />
-      </View>
-      {isRecording && <RecordingTimer />}
-      {!isRecording && hasTimedAccess && <UnlockPill onPress={onUnlockPress} />}
-      <View style={[styles.side, styles.endSide]}>
+    <TopBar
+      left={
+        <>
+          <FlashButton device={device} />
+          <GlyphButton
+            role="switch"
+            aria-checked={hasGrid}
+            icon="thirdsGrid"
+            color={hasGrid ? 'accent' : 'text'}
+            label={formatMessage(messages.grid)}
+            disabled={device.hasProblem}
+            onPress={() => dispatch(updateSettings({grid: !hasGrid}))}
+          />
+        </>
+      }
+      center={
+        isRecording ? (
+          <RecordingTimer />
+        ) : (
+          hasTimedAccess && <UnlockPill onPress={onUnlockPress} />
+        )
+      }
+      right={
         <GlyphButton
           icon="setting"
           label={formatMessage(messages.settings)}
           disabled={isRecording}
           onPress={() => navigator.push('Settings', {})}
         />
-      </View>
-    </View>
+      }
+    />
   );
 };
-
-const styles = StyleSheet.create({
-  bar: {
-    height: TOP_BAR_HEIGHT,
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingHorizontal: spacing.sm,
-  },
-  side: {flex: 1, flexDirection: 'row'},
-  endSide: {justifyContent: 'flex-end'},
-});

@@ -68,7 +68,7 @@ export const ExposureSlider = ({exposure, origin}: Props) => {
       </View>
       <Animated.View style={[styles.track, upperTrackStyle]} />
       <View style={styles.thumb}>
-        <Icon name="exposureSun" size={22} color="accent" />
+        <Icon name="exposureSun" size={20} color="accent" />
       </View>
       <View style={[styles.track, styles.lowerTrack]} />
     </View>
@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
     height: READOUT_HEIGHT - spacing.xs,
     marginBottom: spacing.xs,
     borderRadius: radii.round,
-    backgroundColor: colors.scrim,
+    backgroundColor: colors.control,
   },
   track: {
     width: 1.5,
@@ -101,6 +101,6 @@ const styles = StyleSheet.create({
     width: THUMB_SIZE,
     height: THUMB_SIZE,
     borderRadius: radii.round,
-    backgroundColor: colors.scrim,
+    backgroundColor: colors.control,
   },
 });

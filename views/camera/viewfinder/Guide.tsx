@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
     ...fillParent,
     borderWidth: 1,
     borderColor: colors.text,
-    opacity: 0.6,
+    opacity: 0.5,
   },
   grid: {...fillParent, opacity: 0.45},
   middleColumn: {

@@ -4,7 +4,6 @@ import Animated, {
   useAnimatedStyle,
 } from 'react-native-reanimated';
 import {Spinner} from '../../../components/Spinner';
-import {BASE_FOCAL_MM, getGuideRect} from '../../../domain/focal';
 import {fitInside, type Size} from '../../../domain/geometry';
 import {getMagnification} from '../../../domain/viewfinder';
 import {
@@ -49,10 +48,7 @@ const Frame = ({
     bounds,
   );
   const size = {width, height};
-  const guideFraction = getGuideRect(
-    look.focalMm,
-    lens?.lensFocalMm ?? BASE_FOCAL_MM,
-  ).w;
+  const guideFraction = look.guideRect.w;
   const magnification = look.isMagnified ? getMagnification(guideFraction) : 1;
   const visibleGuideFraction = useTimedValue(guideFraction * magnification);
 
