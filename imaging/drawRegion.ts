@@ -1,4 +1,5 @@
 import {
+  ClipOp,
   FilterMode,
   MipmapMode,
   type SkCanvas,
@@ -95,18 +96,13 @@ const drawStages = (
     // Skia's built-in color filters are several times faster than a runtime shader.
     paint.setColorFilter(createColorFilter(stages, own));
     if (isScaled) {
-      // drawImageRectOptions ignores mipmaps, so it would alias.
+      // drawImage and drawImageRect ignore mipmaps, so they would alias.
       paint.setShader(createShader(image, [], isScaled, own));
       canvas.drawRect(rect, paint);
     } else {
-      canvas.drawImageRectOptions(
-        image,
-        rect,
-        rect,
-        FilterMode.Nearest,
-        MipmapMode.None,
-        paint,
-      );
+      // Skia copies rows directly only when it draws a whole image.
+      canvas.clipRect(rect, ClipOp.Intersect, false);
+      canvas.drawImage(image, 0, 0, paint);
     }
   });
 };

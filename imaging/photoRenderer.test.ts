@@ -187,7 +187,7 @@ describe('a source that cannot be rendered', () => {
 
   it('is refused when Skia skips the draw, not saved black', async () => {
     jest
-      .spyOn(CanvasKit.Canvas.prototype, 'drawImageRectOptions')
+      .spyOn(CanvasKit.Canvas.prototype, 'drawImage')
       .mockImplementation(() => {});
 
     await expect(renderJpeg(await createTestJpeg())).rejects.toThrow(
