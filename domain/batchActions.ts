@@ -1,7 +1,7 @@
 import {isItemAvailable, type MediaItem} from './media';
 
-export const MIN_COLLAGE_PHOTOS = 2;
-export const MAX_COLLAGE_PHOTOS = 6;
+const MIN_COLLAGE_PHOTOS = 2;
+const MAX_COLLAGE_PHOTOS = 6;
 
 /** The reason that a batch action does not apply to a selection. */
 export type BatchError =

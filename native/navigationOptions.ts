@@ -47,5 +47,6 @@ export const getScreenOptions = (name: ScreenName): Options => ({
       ? ['portrait', 'landscape']
       : ['portrait'],
   },
+  ...(name === 'Slideshow' && {statusBar: {visible: false}}),
   ...(FADING_SCREENS.includes(name) && {animations: FADE_ANIMATIONS}),
 });

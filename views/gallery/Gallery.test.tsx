@@ -1,3 +1,4 @@
+import {updateSettings} from '../../store/settings';
 import {
   getScreen,
   launchAsSubscriber,
@@ -14,7 +15,6 @@ import {
 } from '../../test/support/gallery';
 import {failCalls, suspendCalls} from '../../test/support/mediaDevice';
 import {createTestServices} from '../../test/support/services';
-import {updateSettings} from '../../store/settings';
 
 const VIDEO = {type: 'video'};
 

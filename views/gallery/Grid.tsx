@@ -1,5 +1,11 @@
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
-import {type ReactElement, useEffect, useEffectEvent, useRef} from 'react';
+import {
+  type ReactElement,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from 'react';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {findRowIndex, type GalleryRow} from '../../domain/galleryRows';
 import {useScreen} from '../../helpers/screen';
@@ -23,9 +29,11 @@ export const Grid = ({rows, header}: Props) => {
   const insets = useSafeAreaInsets();
   const {isVisible} = useScreen();
   const listRef = useRef<FlashListRef<GalleryRow>>(null);
+  // FlashList throws if it is asked for its visible rows before its first layout.
+  const [isLaidOut, setIsLaidOut] = useState(false);
   // Paging in the Viewer does not render the covered grid.
   const currentItemId = useAppSelector(state =>
-    isVisible ? selectCurrentItemId(state) : null,
+    isVisible && isLaidOut ? selectCurrentItemId(state) : null,
   );
 
   const scrollToItem = useEffectEvent((itemId: string) => {
@@ -54,6 +62,7 @@ export const Grid = ({rows, header}: Props) => {
       getItemType={getRowType}
       ListHeaderComponent={header}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
+      onLoad={() => setIsLaidOut(true)}
       indicatorStyle="white"
       contentContainerStyle={{paddingBottom: insets.bottom}}
     />

@@ -30,6 +30,11 @@ const startSlideshow = async overrides => {
   return app;
 };
 
+beforeEach(() => {
+  // Animations read `performance.now`, which the fake timers leave alone.
+  jest.spyOn(performance, 'now').mockImplementation(() => Date.now());
+});
+
 it('shows each photo for 3 s', async () => {
   await startSlideshow(PHOTOS);
 
