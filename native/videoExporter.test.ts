@@ -1,5 +1,6 @@
 import {createThumbnail} from 'react-native-create-thumbnail';
 import {NEUTRAL_COLOR} from '../domain/color';
+import {LUT_SIZE} from '../imaging/colorLut';
 import {simulateAndroid} from '../test/support/platform';
 import NativeSixprime from './specs/NativeSixprime';
 import {createVideoExporter} from './videoExporter';
@@ -100,7 +101,10 @@ describe('exportVideo', () => {
   it('sends four components per LUT entry on iOS', async () => {
     await exportVideo(MONO);
 
-    expect(getExportedLut()).toEqual({size: 33, valueCount: 4 * 33 ** 3});
+    expect(getExportedLut()).toEqual({
+      size: LUT_SIZE,
+      valueCount: 4 * LUT_SIZE ** 3,
+    });
   });
 
   it('sends one integer per LUT entry on Android', async () => {
@@ -108,7 +112,10 @@ describe('exportVideo', () => {
 
     await exportVideo(MONO);
 
-    expect(getExportedLut()).toEqual({size: 33, valueCount: 33 ** 3});
+    expect(getExportedLut()).toEqual({
+      size: LUT_SIZE,
+      valueCount: LUT_SIZE ** 3,
+    });
   });
 
   it('reports progress until the export ends', async () => {
