@@ -3,7 +3,6 @@ const Metro = require('metro');
 const serveStatic = require('serve-static');
 const {WebSocketServer} = require('ws');
 const {startFeedbackProxy} = require('./feedbackProxy');
-const metroConfig = require('./metro.config');
 
 const HOST = '127.0.0.1';
 const port = Number(process.env.PREVIEW_PORT ?? 8080);
@@ -14,7 +13,7 @@ const STATIC_DIRECTORIES = [
   'dev/scenes',
   'node_modules/@ant-design/icons-react-native/fonts',
   'node_modules/canvaskit-wasm/bin/full',
-].map(directory => path.resolve(metroConfig.projectRoot, directory));
+].map(directory => path.resolve(__dirname, '../..', directory));
 
 const reporter = {
   update: event => {
@@ -26,6 +25,9 @@ const reporter = {
 
 const startPreview = async () => {
   const feedbackProxy = await startFeedbackProxy();
+  const metroConfig = await Metro.loadConfig({
+    config: require.resolve('./metro.config'),
+  });
   const {httpServer} = await Metro.runServer(
     {...metroConfig, reporter, server: {...metroConfig.server, port}},
     {
