@@ -14,7 +14,7 @@ import type {AppThunk} from './thunk';
 import {showToast} from './toasts';
 
 const messages = createMessages('captureSettings', {
-  focalFallback: 'Your unlock ended, so this was shot at {focalMm} mm',
+  focalFallback: 'Your unlock ended, so this was shot at {focalMm}\u00A0mm',
   lookFallback: 'Your unlock ended, so this was shot without advanced looks',
 });
 

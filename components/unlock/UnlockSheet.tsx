@@ -1,5 +1,6 @@
 import {useEffect, useEffectEvent} from 'react';
 import {useIntl} from 'react-intl';
+import type {LayoutChangeEvent} from 'react-native';
 import type {AdvancedFeature} from '../../domain/access';
 import {selectHasAdvancedAccess, selectIsSubscriber} from '../../store/access';
 import {useAppSelector} from '../../store/hooks';
@@ -14,10 +15,11 @@ interface Props {
   /** Applies the tapped choice. Called once the user has access, by ad or by subscription. */
   onUnlock?(): void;
   onClose(): void;
+  onLayout?(event: LayoutChangeEvent): void;
 }
 
 /** Offers an ad or a subscription, and shows the time left once an unlock is active. */
-export const UnlockSheet = ({feature, onUnlock, onClose}: Props) => {
+export const UnlockSheet = ({feature, onUnlock, onClose, onLayout}: Props) => {
   const {formatMessage} = useIntl();
   const hasAccess = useAppSelector(selectHasAdvancedAccess);
   const isSubscriber = useAppSelector(selectIsSubscriber);
@@ -41,7 +43,8 @@ export const UnlockSheet = ({feature, onUnlock, onClose}: Props) => {
       backdrop={
         feature.kind === 'focal' || feature.kind === 'mood' ? 'clear' : 'dimmed'
       }
-      onClose={onClose}>
+      onClose={onClose}
+      onLayout={onLayout}>
       {hasAccess ? (
         <UnlockCountdown onDone={onClose} />
       ) : (

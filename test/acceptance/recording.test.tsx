@@ -110,7 +110,7 @@ it('records silently, after a warning, without the microphone', async () => {
   const app = await launchToCamera(fakes);
 
   await press('Video', 'tab');
-  expect(getScreen().getByText(/microphone is off/)).toBeOnTheScreen();
+  expect(getScreen().getByText(/^Microphone off/)).toBeOnTheScreen();
 
   await press('Start recording');
   await press('Stop recording');

@@ -24,7 +24,7 @@ export const Camera = () => {
   const liveColor = useLiveColor(device, look);
   const shutter = useShutter(device);
   const controlsLayout = useLayoutSize();
-  const panelLayout = useLayoutSize();
+  const sheetLayout = useLayoutSize();
 
   useEffect(() => {
     if (isVisible) {
@@ -35,8 +35,8 @@ export const Camera = () => {
   const {colorTab, unlockFeature} = look;
   const isSheetOpen = colorTab !== null || unlockFeature !== null;
   const coveredHeight =
-    colorTab && panelLayout.size && controlsLayout.size
-      ? panelLayout.size.height - controlsLayout.size.height
+    isSheetOpen && sheetLayout.size && controlsLayout.size
+      ? sheetLayout.size.height - controlsLayout.size.height
       : 0;
 
   return (
@@ -75,7 +75,7 @@ export const Camera = () => {
         <ColorPanel
           look={look}
           liveColor={liveColor}
-          onLayout={panelLayout.onLayout}
+          onLayout={sheetLayout.onLayout}
         />
       )}
       {unlockFeature && (
@@ -83,6 +83,7 @@ export const Camera = () => {
           feature={unlockFeature}
           onUnlock={() => look.applyFeature(unlockFeature)}
           onClose={() => look.setUnlockFeature(null)}
+          onLayout={sheetLayout.onLayout}
         />
       )}
     </View>

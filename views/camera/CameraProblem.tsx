@@ -1,5 +1,5 @@
 import {useIntl} from 'react-intl';
-import {StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {commonMessages} from '../../helpers/messages';
@@ -50,7 +50,10 @@ export const CameraProblem = ({state, onRetry}: Props) => {
     return null;
   }
   return (
-    <View style={styles.cover}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      style={styles.cover}
+      contentContainerStyle={styles.content}>
       <EmptyState
         icon={ICONS[state]}
         title={formatMessage(messages[`${state}Title`])}
@@ -63,10 +66,11 @@ export const CameraProblem = ({state, onRetry}: Props) => {
           />
         )}
       </EmptyState>
-    </View>
+    </ScrollView>
   );
 };
 
 const styles = StyleSheet.create({
   cover: {...fillParent, backgroundColor: colors.chrome},
+  content: {flexGrow: 1},
 });

@@ -24,8 +24,7 @@ export const messages = createMessages('camera', {
   magnified: 'Magnified',
 
   deniedTitle: 'Camera access is off',
-  deniedBody:
-    'Sixprime needs the camera to show the viewfinder and take photos and videos.',
+  deniedBody: 'Sixprime needs it to take photos and videos.',
   allowCamera: 'Allow camera',
   noCameraTitle: 'No camera found',
   noCameraBody:
@@ -36,9 +35,8 @@ export const messages = createMessages('camera', {
   storageWarning: 'Storage almost full. Free up space to keep shooting.',
   liveColorWarning:
     'Live colour isn’t available here. Your look will still be saved.',
-  microphoneWarning: 'The microphone is off, so videos have no sound.',
-  mediaAccessWarning:
-    'Captures stay in Sixprime only. Copy them to your device gallery?',
+  microphoneWarning: 'Microphone off. Videos will have no sound.',
+  mediaAccessWarning: 'Not saving to your device gallery.',
   allow: 'Allow',
   dismiss: 'Dismiss',
 

@@ -1,13 +1,11 @@
 import {StyleSheet, View} from 'react-native';
-import Animated, {
-  type DerivedValue,
-  useAnimatedStyle,
-} from 'react-native-reanimated';
+import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import {GuideCorners} from '../../../components/GuideCorners';
 import {useServices} from '../../../helpers/services';
 import {colors, fillParent} from '../../../helpers/theme';
 import {useAppSelector} from '../../../store/hooks';
 import {selectSettings} from '../../../store/settings';
+import {useTimedValue} from './useTimedValue';
 
 const FADE_COLORS = [colors.scrim, colors.transparent];
 
@@ -20,18 +18,19 @@ const Grid = () => (
 
 interface Props {
   /** The guide's width and height, as a fraction of the viewfinder's. */
-  sizeFraction: DerivedValue<number>;
+  sizeFraction: number;
 }
 
 /** The focal crop. Only its surround is dimmed, so the inside shows the colors that are saved. */
 export const Guide = ({sizeFraction}: Props) => {
   const {Gradient} = useServices();
   const hasGrid = useAppSelector(state => selectSettings(state).grid);
+  const percent = useTimedValue(sizeFraction * 100);
   const heightStyle = useAnimatedStyle(() => ({
-    height: `${sizeFraction.get() * 100}%`,
+    height: `${percent.get()}%`,
   }));
   const widthStyle = useAnimatedStyle(() => ({
-    width: `${sizeFraction.get() * 100}%`,
+    width: `${percent.get()}%`,
   }));
 
   return (

@@ -1,9 +1,6 @@
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
-import Animated, {
-  type DerivedValue,
-  useAnimatedStyle,
-} from 'react-native-reanimated';
+import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import {Icon} from '../../../components/icons/Icon';
 import {Text} from '../../../components/Text';
 import {getGuideRect} from '../../../domain/focal';
@@ -21,9 +18,10 @@ import type {ActiveLens} from '../../../services/camera';
 import {useAppSelector} from '../../../store/hooks';
 import {selectIsRecording} from '../../../store/recording';
 import {messages} from '../messages';
+import {useTimedValue} from './useTimedValue';
 
 /** The label moves inside a guide that leaves less than this under it. */
-const MIN_BOTTOM_DISTANCE = 30;
+const REQUIRED_HEIGHT = 32;
 
 /** A guide smaller than this fraction of the frame is hard to compose in. */
 const SMALL_GUIDE_FRACTION = 0.2;
@@ -34,7 +32,7 @@ interface Props {
   focalMm: number;
   isMagnified: boolean;
   hasMagnifyHint: boolean;
-  guideFraction: DerivedValue<number>;
+  guideFraction: number;
   frameHeight: number;
 }
 
@@ -66,25 +64,21 @@ export const GuideLabel = ({
     !isRecording &&
     guideRect.w < SMALL_GUIDE_FRACTION;
 
-  const positionStyle = useAnimatedStyle(() => {
-    const guideBottom = (frameHeight * (1 + guideFraction.get())) / 2;
-    return {
-      transform: [
-        {
-          translateY: Math.min(
-            guideBottom + spacing.xs,
-            frameHeight - MIN_BOTTOM_DISTANCE,
-          ),
-        },
-      ],
-    };
-  });
+  const guideBottom = (frameHeight * (1 + guideFraction)) / 2;
+  const top = useTimedValue(
+    frameHeight - guideBottom < REQUIRED_HEIGHT
+      ? guideBottom - REQUIRED_HEIGHT
+      : guideBottom + spacing.xs,
+  );
+  const positionStyle = useAnimatedStyle(() => ({
+    transform: [{translateY: top.get()}],
+  }));
 
   return (
     <Animated.View style={[styles.anchor, positionStyle]}>
       <View style={styles.pill}>
         <Text variant="numberSmall">{formatFocalLength(intl, focalMm)}</Text>
-        <Text variant="numberSmall" style={styles.detail}>
+        <Text variant="numberSmall" color="textSecondary">
           {outputSize}
         </Text>
         {isMagnified && (
@@ -124,7 +118,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 10,
     paddingVertical: 3,
     borderRadius: radii.round,
-    backgroundColor: colors.scrim,
+    backgroundColor: colors.sheet,
   },
-  detail: {opacity: 0.75},
 });

@@ -30,7 +30,7 @@ interface Props {
   look: Look;
   liveColor: LiveColor;
   blinkOpacity: SharedValue<number>;
-  /** The height, at the bottom, that the Colour panel covers. */
+  /** The height, at the bottom, that a sheet covers. */
   coveredHeight: number;
 }
 
@@ -50,17 +50,17 @@ const Frame = ({
   const size = {width, height};
   const guideFraction = look.guideRect.w;
   const magnification = look.isMagnified ? getMagnification(guideFraction) : 1;
-  const visibleGuideFraction = useTimedValue(guideFraction * magnification);
+  const visibleGuideFraction = guideFraction * magnification;
 
+  // The frame centers above any sheet, and shrinks to fit above the Colour panel.
   // A transform, because a new layout would resize the camera's surface on every animation frame.
-  const bottomInset = useTimedValue(
-    coveredHeight > 0 ? coveredHeight + spacing.sm : 0,
+  const bottomInset = coveredHeight > 0 ? coveredHeight + spacing.sm : 0;
+  const offsetY = useTimedValue(-bottomInset / 2);
+  const scale = useTimedValue(
+    look.colorTab ? Math.min(1, (bounds.height - bottomInset) / height) : 1,
   );
   const shrinkStyle = useAnimatedStyle(() => ({
-    transform: [
-      {translateY: -bottomInset.get() / 2},
-      {scale: Math.min(1, (bounds.height - bottomInset.get()) / height)},
-    ],
+    transform: [{translateY: offsetY.get()}, {scale: scale.get()}],
   }));
   const blinkStyle = useAnimatedStyle(() => ({opacity: blinkOpacity.get()}));
 
@@ -117,7 +117,7 @@ export const Viewfinder = (props: Props) => {
 };
 
 const styles = StyleSheet.create({
-  bounds: {...fillParent, ...centerContent},
+  bounds: {...fillParent, ...centerContent, overflow: 'hidden'},
   frame: {...centerContent, overflow: 'hidden', backgroundColor: colors.sheet},
   blink: {...fillParent, backgroundColor: colors.chrome, pointerEvents: 'none'},
 });
