@@ -51,7 +51,7 @@ export const fitInside = (content: Size, container: Size): Rect => {
   };
 };
 
-/** Like `fitInside`, with at least `margin` free on each side. */
+/** Like `fitInside`, with `margin` free on each side, and rounded so that its edges are sharp. */
 export const fitWithMargin = (
   content: Size,
   container: Size,
@@ -61,7 +61,12 @@ export const fitWithMargin = (
     width: container.width - 2 * margin.width,
     height: container.height - 2 * margin.height,
   });
-  return {...rect, x: rect.x + margin.width, y: rect.y + margin.height};
+  return {
+    x: Math.round(rect.x + margin.width),
+    y: Math.round(rect.y + margin.height),
+    width: Math.round(rect.width),
+    height: Math.round(rect.height),
+  };
 };
 
 /** Converts `crop` to whole pixels: at least 1×1, and inside `imageSize`. */

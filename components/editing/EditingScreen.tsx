@@ -11,6 +11,8 @@ import {
   radii,
   spacing,
 } from '../../helpers/theme';
+import {revealItem} from '../../store/gallery';
+import {useAppDispatch} from '../../store/hooks';
 import {ConfirmSheet} from '../ConfirmSheet';
 import {Text} from '../Text';
 import {EditingBar} from './EditingBar';
@@ -26,6 +28,7 @@ interface Props extends PropsWithChildren {
 /** A screen that ends in Save, or in Cancel with a confirmation. */
 export const EditingScreen = ({title, hasChanges, onSave, children}: Props) => {
   const {formatMessage} = useIntl();
+  const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
   const {close} = useScreen();
   const [phase, setPhase] = useState<'editing' | 'confirming' | 'saving'>(
@@ -49,6 +52,7 @@ export const EditingScreen = ({title, hasChanges, onSave, children}: Props) => {
     setPhase('saving');
     const item = await onSave();
     if (item) {
+      dispatch(revealItem(item.id));
       close();
     } else {
       setPhase('editing');

@@ -19,7 +19,7 @@ import {createTestServices} from './services';
 export const LAUNCH_TIME = '2027-01-10T12:00:00Z';
 
 /** Jest has no layout engine, so every view that asks for its layout gets this one. */
-const VIEW_LAYOUT = {x: 0, y: 0, width: 390, height: 520};
+export const VIEW_LAYOUT = {x: 0, y: 0, width: 390, height: 520};
 
 const measuredViews = new WeakSet();
 let backListeners = [];

@@ -12,13 +12,14 @@ import {
   MAX_COLLAGE_SIZE,
 } from '../../domain/collage';
 import {
-  fitInside,
+  fitWithMargin,
   type Point,
   type Rect,
   type Size,
 } from '../../domain/geometry';
+import {getRectStyle} from '../../helpers/rectStyle';
 import {useServices} from '../../helpers/services';
-import {fillParent} from '../../helpers/theme';
+import {fillParent, spacing} from '../../helpers/theme';
 import type {LiveState} from '../../helpers/useLiveState';
 import type {LoadedPreview} from '../../helpers/usePreviewImages';
 import {selectCaptureSettings} from '../../store/captureSettings';
@@ -35,14 +36,15 @@ interface Props {
   onSwap(firstPath: string, secondPath: string): void;
 }
 
+const BOARD_MARGIN = {width: spacing.screenMargin, height: spacing.xs};
 const HOLD_DURATION_MS = 250;
 const TAP_MAX_DISTANCE = 12;
 
-const scaleRect = ({x, y, width, height}: Rect, scale: number): Rect => ({
-  x: x * scale,
-  y: y * scale,
-  width: width * scale,
-  height: height * scale,
+const scaleRect = ({x, y, width, height}: Rect, scale: Point): Rect => ({
+  x: x * scale.x,
+  y: y * scale.y,
+  width: width * scale.x,
+  height: height * scale.y,
 });
 
 export const CollageBoard = ({
@@ -55,8 +57,11 @@ export const CollageBoard = ({
   const {formatMessage} = useIntl();
   const {triggerTick} = useServices().haptics;
   const {hasWatermark} = useAppSelector(selectCaptureSettings);
-  const {width, height} = fitInside(MAX_COLLAGE_SIZE, stageSize);
-  const scale = width / MAX_COLLAGE_SIZE.width;
+  const boardRect = fitWithMargin(MAX_COLLAGE_SIZE, stageSize, BOARD_MARGIN);
+  const scale = {
+    x: boardRect.width / MAX_COLLAGE_SIZE.width,
+    y: boardRect.height / MAX_COLLAGE_SIZE.height,
+  };
   const drag = useSharedValue<CellDrag | null>(null);
   const layout = useDerivedValue(() =>
     getCollageLayout(liveValue.get(), MAX_COLLAGE_SIZE),
@@ -71,7 +76,7 @@ export const CollageBoard = ({
 
   const toLayoutPoint = ({x, y}: Point): Point => {
     'worklet';
-    return {x: x / scale, y: y / scale};
+    return {x: x / scale.x, y: y / scale.y};
   };
 
   const pan = Gesture.Pan()
@@ -117,7 +122,7 @@ export const CollageBoard = ({
         role="group"
         aria-label={formatMessage(messages.title)}
         collapsable={false}
-        style={{width, height}}>
+        style={getRectStyle(boardRect)}>
         <LiveCanvas input={board} draw={drawBoard} style={fillParent} />
         {cells.map((cell, index) => (
           <CellTarget

@@ -11,7 +11,7 @@ import {
   hasCollageChanges,
   swapPhotos,
 } from '../../domain/collage';
-import {centerContent, spacing} from '../../helpers/theme';
+import {spacing} from '../../helpers/theme';
 import {useLayoutSize} from '../../helpers/useLayoutSize';
 import {useLiveState} from '../../helpers/useLiveState';
 import type {LoadedPreview} from '../../helpers/usePreviewImages';
@@ -79,15 +79,11 @@ export const CollageEditor = ({previews}: {previews: LoadedPreview[]}) => {
 };
 
 const styles = StyleSheet.create({
-  stage: {
-    ...centerContent,
-    flex: 1,
-    marginHorizontal: spacing.screenMargin,
-    marginVertical: spacing.xs,
-  },
+  stage: {flex: 1},
   hint: {
     marginHorizontal: spacing.screenMargin,
-    marginVertical: spacing.sm,
+    marginTop: spacing.xs,
+    marginBottom: spacing.lg,
     textAlign: 'center',
   },
 });

@@ -24,8 +24,8 @@ export interface Board {
   previews: LoadedPreview[];
   /** At `MAX_COLLAGE_SIZE`. */
   layout: CellLayout[];
-  /** Points per pixel of the layout. */
-  scale: number;
+  /** Points per pixel of the layout, on each axis. */
+  scale: Point;
   hasWatermark: boolean;
   drag: CellDrag | null;
 }
@@ -97,7 +97,7 @@ export const drawBoard = (canvas: SkCanvas, board: Board): void => {
   'worklet';
   const {previews, layout, scale, hasWatermark, drag} = board;
   canvas.drawColor(Skia.Color(BACKGROUND_COLOR));
-  canvas.scale(scale, scale);
+  canvas.scale(scale.x, scale.y);
   layout.forEach(cell => drawCell(canvas, previews, cell, cell.rect));
   if (hasWatermark) {
     drawWatermark(canvas, {x: 0, y: 0, ...MAX_COLLAGE_SIZE});

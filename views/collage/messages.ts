@@ -2,7 +2,7 @@ import {createMessages} from '../../i18n/createMessages';
 
 export const messages = createMessages('collage', {
   title: 'Collage',
-  hint: 'Tap a photo to crop it. Hold and drag to swap.',
+  hint: 'Tap to crop. Hold and drag to swap.',
   layout: 'Layout',
   spacing: 'Spacing',
   cell: 'Photo {photoNumber}, position {position} of {count}',

@@ -1,5 +1,5 @@
 import {useIntl} from 'react-intl';
-import {StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {Chip} from '../../components/Chip';
 import {IconButton} from '../../components/IconButton';
 import {Text} from '../../components/Text';
@@ -70,7 +70,11 @@ export const CropPanel = ({
           label={intl.formatMessage(messages.rotate)}
           onPress={() => setValue(rotateDraft(value))}
         />
-        <View role="radiogroup" style={styles.ratios}>
+        <ScrollView
+          horizontal
+          role="radiogroup"
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.ratios}>
           <Chip
             label={intl.formatMessage(ratioMessages.free)}
             isSelected={cropRatio === null}
@@ -84,7 +88,7 @@ export const CropPanel = ({
               onPress={() => selectRatio({id, isPortrait})}
             />
           ))}
-        </View>
+        </ScrollView>
         <IconButton
           icon="undo"
           background="control"
@@ -106,14 +110,8 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    gap: spacing.xs,
     paddingHorizontal: spacing.screenMargin,
   },
-  ratios: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: spacing.xs,
-  },
+  ratios: {flexGrow: 1, justifyContent: 'center', gap: spacing.xs},
 });

@@ -94,5 +94,5 @@ export const LensPanel = ({
 
 const styles = StyleSheet.create({
   moods: {paddingHorizontal: spacing.sm, paddingVertical: spacing.sm},
-  intensity: {paddingHorizontal: spacing.sm},
+  intensity: {paddingHorizontal: spacing.sm, paddingVertical: spacing.xs},
 });

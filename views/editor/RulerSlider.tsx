@@ -6,19 +6,21 @@ import Animated, {
 import {Slider, type SliderProps} from '../../components/editing/Slider';
 import {colors, radii} from '../../helpers/theme';
 
-const TICK_INTERVAL = 5;
-const MAJOR_TICK_INTERVAL = 50;
+const INTERVAL_COUNT = 40;
+const INTERVALS_PER_MAJOR_TICK = 10;
+const ACCESSIBILITY_STEP = 5;
 const TICK_WIDTH = 1.5;
 const THUMB_WIDTH = 4;
 const TICK_COLOR = '#5C5C62';
 
 interface TickProps {
   tickValue: number;
+  isMajor: boolean;
   liveValue: DerivedValue<number>;
 }
 
 /** Lit while it lies between 0 and the value. */
-const Tick = ({tickValue, liveValue}: TickProps) => {
+const Tick = ({tickValue, isMajor, liveValue}: TickProps) => {
   const colorStyle = useAnimatedStyle(() => {
     const value = liveValue.get();
     const isLit =
@@ -27,11 +29,7 @@ const Tick = ({tickValue, liveValue}: TickProps) => {
   });
   return (
     <Animated.View
-      style={[
-        styles.tick,
-        tickValue % MAJOR_TICK_INTERVAL === 0 && styles.majorTick,
-        colorStyle,
-      ]}
+      style={[styles.tick, isMajor && styles.majorTick, colorStyle]}
     />
   );
 };
@@ -39,17 +37,22 @@ const Tick = ({tickValue, liveValue}: TickProps) => {
 export const RulerSlider = (props: Omit<SliderProps, 'step'>) => {
   const {min, max, liveValue} = props;
   const tickValues = Array.from(
-    {length: (max - min) / TICK_INTERVAL + 1},
-    (_, index) => min + index * TICK_INTERVAL,
+    {length: INTERVAL_COUNT + 1},
+    (_, index) => min + (index * (max - min)) / INTERVAL_COUNT,
   );
   const thumbStyle = useAnimatedStyle(() => ({
     left: `${(100 * (liveValue.get() - min)) / (max - min)}%`,
   }));
   return (
-    <Slider {...props} step={TICK_INTERVAL}>
+    <Slider {...props} step={ACCESSIBILITY_STEP}>
       <View style={styles.ticks}>
-        {tickValues.map(tickValue => (
-          <Tick key={tickValue} tickValue={tickValue} liveValue={liveValue} />
+        {tickValues.map((tickValue, index) => (
+          <Tick
+            key={tickValue}
+            tickValue={tickValue}
+            isMajor={index % INTERVALS_PER_MAJOR_TICK === 0}
+            liveValue={liveValue}
+          />
         ))}
       </View>
       <Animated.View style={[styles.thumb, thumbStyle]} />
