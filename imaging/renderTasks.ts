@@ -32,7 +32,7 @@ export type RenderTask<Input, Output> = (
   backend: Backend,
 ) => Output;
 
-export interface EncodedPhoto extends Size {
+interface EncodedPhoto extends Size {
   /** Without EXIF. */
   jpegBase64: string;
   thumbnailBase64: string;

@@ -4,7 +4,7 @@ import {runWithDisposal} from './disposal';
 import {type Orientation, UPRIGHT} from './orientation';
 
 /** How a file stores its pixels. Drawing applies the orientation and the conversion to sRGB. */
-export interface PixelLayout {
+interface PixelLayout {
   storedSize: Size;
   orientation: Orientation;
   isDisplayP3: boolean;

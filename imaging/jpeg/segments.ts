@@ -13,7 +13,7 @@ const SOF_MARKERS = [0xc0, 0xc1, 0xc2];
 const FRAME_HEIGHT_OFFSET = 1;
 const FRAME_WIDTH_OFFSET = 3;
 
-export interface Segment {
+interface Segment {
   marker: number;
   /** A view of the file's bytes, after the length field. */
   payload: Uint8Array;

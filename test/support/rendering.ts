@@ -8,7 +8,7 @@ import {drawPhoto} from '../../imaging/drawPhoto';
 import {getRgbaInfo, renderImage} from '../../imaging/surface';
 import {createPixels, getColorAt} from './images';
 
-export const CAPTURE_TIME = {
+const CAPTURE_TIME = {
   epochMs: Date.parse('2027-01-10T12:30:45.678Z'),
   utcOffsetMinutes: 60,
 };
