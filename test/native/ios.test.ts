@@ -90,6 +90,10 @@ describe('the iOS project', () => {
     ]);
   });
 
+  it('lets react-native-navigation hide the status bar per screen', () => {
+    expect(info.UIViewControllerBasedStatusBarAppearance).toBe(true);
+  });
+
   it('forbids cleartext traffic to the internet', () => {
     expect(info.NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false);
   });
