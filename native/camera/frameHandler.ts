@@ -15,18 +15,17 @@ const MAX_CONSECUTIVE_FAILURE_COUNT = 10;
 
 type LiveFrame = SharedValue<SkImage | null>;
 
-const replaceImage = (liveFrame: LiveFrame, image: SkImage | null) => {
-  'worklet';
-  const replacedImage = liveFrame.get();
-  liveFrame.set(image);
-  replacedImage?.dispose();
-};
-
 /** The swap runs on the UI runtime: reading a shared value elsewhere blocks, and could race a draw. */
 export const publishImage = (liveFrame: LiveFrame, image: SkImage | null) => {
   'worklet';
-  // Unlike `scheduleOnUI`, this can be called from the camera's runtime.
-  scheduleOnRuntimeWithId(UIRuntimeId, replaceImage, liveFrame, image);
+  // Unlike `scheduleOnUI`, this can be called from the camera's runtime. The callback must be
+  // inline: a captured worklet arrives there as a plain function, which cannot be serialized again.
+  scheduleOnRuntimeWithId(UIRuntimeId, () => {
+    'worklet';
+    const replacedImage = liveFrame.get();
+    liveFrame.set(image);
+    replacedImage?.dispose();
+  });
 };
 
 /** Returns the `onFrame` worklet that publishes each frame to `liveFrame` at `size`. */

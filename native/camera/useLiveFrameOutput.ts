@@ -32,10 +32,14 @@ export const useLiveFrameOutput = (
     return () => publishImage(liveFrame, null);
   }, [liveFrame]);
 
+  const isIos = Platform.OS === 'ios';
   return useFrameOutput({
     targetResolution: size,
     // Skia cannot import the compressed buffers that are native on iOS.
-    pixelFormat: Platform.OS === 'ios' ? 'yuv' : 'native',
+    pixelFormat: isIos ? 'yuv' : 'native',
+    // iOS reports the device orientation at which a buffer is upright, which implies opposite
+    // rotations for the two cameras. Android reports the rotation itself, and cannot apply it.
+    enablePhysicalBufferRotation: isIos,
     enablePreviewSizedOutputBuffers: true,
     onFrame,
     onFrameDropped: ignoreDroppedFrame,
