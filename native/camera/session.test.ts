@@ -6,7 +6,7 @@ import {
   renderFeed,
   settle,
 } from '../../test/support/nativeCamera';
-import {phone} from '../../test/support/visionCameraMock';
+import {phone, resetPhone} from '../../test/support/visionCameraMock';
 
 const getOutputKinds = () =>
   getConnection().outputs.map(({output}) => output.kind);
@@ -164,5 +164,15 @@ describe('the session', () => {
 
     expect(phone.session.isRunning).toBe(false);
     expect(phone.session.configure).toHaveBeenLastCalledWith([]);
+  });
+
+  it('is replaced after Android re-creates the activity', async () => {
+    const feed = await renderFeed();
+    await feed.unmount();
+    const {session: nextSession} = resetPhone();
+
+    await renderFeed({}, feed.camera);
+
+    expect(nextSession.isRunning).toBe(true);
   });
 });

@@ -20,7 +20,7 @@ export interface Capture {
 }
 
 /**
- * Owns the app's one session and runs its operations in order. A session per feed would race:
+ * Owns the current session and runs its operations in order. Two sessions would race:
  * on Android, configuring any session unbinds the outputs of all.
  */
 export const createSessionManager = (lensControls: LensControls) => {
@@ -116,17 +116,23 @@ export const createSessionManager = (lensControls: LensControls) => {
     applied = null;
   };
 
+  // An Android session never starts again once its activity is destroyed, which unmounts the feed.
+  const releaseSession = async () => {
+    await finishCaptures();
+    detach();
+    const releasedSession = session;
+    session = null;
+    await releasedSession?.stop();
+    await releasedSession?.configure([]);
+  };
+
   const applyRequest = async (
-    target: SessionRequest | null,
+    target: SessionRequest,
     hasFrameOutput: boolean,
   ) => {
-    if (!target?.isActive) {
+    if (!target.isActive) {
       await finishCaptures();
       await session?.stop();
-      if (!target) {
-        detach();
-        await session?.configure([]);
-      }
       return;
     }
     if (applied?.config !== target.config) {
@@ -143,17 +149,23 @@ export const createSessionManager = (lensControls: LensControls) => {
   const scheduleRequest = (hasFrameOutput: boolean) => {
     const target = request;
     enqueue(async () => {
-      if (target === request) {
+      if (target && target === request) {
         await applyRequest(target, hasFrameOutput);
       }
     }).catch(() => target?.onStateChange({state: 'error'}));
   };
 
   return {
-    /** Null releases the camera. A request that is superseded before its turn is skipped. */
-    setRequest: (nextRequest: SessionRequest | null) => {
+    /** A request that is superseded before its turn is skipped. */
+    setRequest: (nextRequest: SessionRequest) => {
       request = nextRequest;
       scheduleRequest(true);
+    },
+
+    /** Closes the camera. The next request creates a new session. */
+    release: () => {
+      request = null;
+      enqueue(releaseSession);
     },
 
     /** Calls `start` after the operations already queued. Captures may overlap one another. */

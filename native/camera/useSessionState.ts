@@ -27,7 +27,7 @@ export const useSessionState = (
     });
   }, [sessionManager, config, isActive]);
 
-  useEffect(() => () => sessionManager.setRequest(null), [sessionManager]);
+  useEffect(() => sessionManager.release, [sessionManager]);
 
   return report.state;
 };
