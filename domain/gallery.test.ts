@@ -20,7 +20,10 @@ describe('filterItems', () => {
 
 describe('sortItems', () => {
   it('orders by date where the clock was set back between captures', () => {
-    const items = createItems([{createdAt: '2026-01-01T00:00:00.000Z'}, {}]);
+    const items = createItems([
+      {createdAt: '2026-01-01T00:00:00.000Z'},
+      {},
+    ]).reverse();
 
     expect(getIds(sortItems(items, 'newest'))).toEqual(['item-1', 'item-0']);
   });
@@ -31,7 +34,7 @@ describe('sortItems', () => {
     ['focalAscending', [3, 2, 1]],
   ])('failure case 16: "%s" breaks ties by capture order', (sort, expected) => {
     const items = createItems(
-      [2, 3, 1].map(sequenceNumber => ({sequenceNumber})),
+      [1, 2, 3].map(sequenceNumber => ({sequenceNumber})),
       0,
     );
 

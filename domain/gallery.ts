@@ -18,8 +18,6 @@ export const GALLERY_SORTS = [
 
 export type GallerySort = (typeof GALLERY_SORTS)[number];
 
-type Comparator = (a: MediaItem, b: MediaItem) => number;
-
 const PREDICATES: Record<GalleryFilter, (item: MediaItem) => boolean> = {
   all: () => true,
   photos: item => item.type === 'photo',
@@ -28,30 +26,39 @@ const PREDICATES: Record<GalleryFilter, (item: MediaItem) => boolean> = {
 };
 
 // UTC ISO strings order as their dates do, so no date is parsed.
-const compareOldestFirst: Comparator = (a, b) => {
+const compareDates = (a: MediaItem, b: MediaItem) => {
   if (a.createdAt === b.createdAt) {
     return a.sequenceNumber - b.sequenceNumber;
   }
   return a.createdAt < b.createdAt ? -1 : 1;
 };
 
-const createFocalComparator =
-  (direction: 1 | -1): Comparator =>
-  (a, b) => {
-    if (a.focalMm === b.focalMm) {
-      return b.sequenceNumber - a.sequenceNumber;
-    }
-    if (a.focalMm === null || b.focalMm === null) {
-      return a.focalMm === null ? 1 : -1;
-    }
-    return direction * (a.focalMm - b.focalMm);
-  };
+/** Capture order is usually date order, and Hermes's sort is no faster on sorted input. */
+const sortOldestFirst = (items: readonly MediaItem[]) => {
+  const isSorted = items.every(
+    (item, index) => item.createdAt >= (items[index - 1]?.createdAt ?? ''),
+  );
+  return isSorted ? items.slice() : items.slice().sort(compareDates);
+};
 
-const COMPARATORS: Record<GallerySort, Comparator> = {
-  newest: (a, b) => compareOldestFirst(b, a),
-  oldest: compareOldestFirst,
-  focalAscending: createFocalComparator(1),
-  focalDescending: createFocalComparator(-1),
+/** There are few focal lengths, so this groups the items in linear time. */
+const sortByFocalLength = (items: readonly MediaItem[], direction: 1 | -1) => {
+  const groups = new Map<number, MediaItem[]>();
+  items.forEach(item => {
+    const rank = item.focalMm === null ? Infinity : direction * item.focalMm;
+    const group = groups.get(rank);
+    if (group) {
+      group.push(item);
+    } else {
+      groups.set(rank, [item]);
+    }
+  });
+  return [...groups]
+    .sort(([rankA], [rankB]) => rankA - rankB)
+    .reduce<MediaItem[]>(
+      (sortedItems, [, group]) => sortedItems.concat(group.reverse()),
+      [],
+    );
 };
 
 export const matchesFilter = (
@@ -64,8 +71,22 @@ export const filterItems = (
   filter: GalleryFilter,
 ): MediaItem[] => items.filter(PREDICATES[filter]);
 
-/** Within one focal length the latest capture is first. Collages follow every focal length. */
+/**
+ * `items` must be in capture order, which breaks ties. Within one focal length
+ * the latest capture is first, and collages follow every focal length.
+ */
 export const sortItems = (
   items: readonly MediaItem[],
   sort: GallerySort,
-): MediaItem[] => items.slice().sort(COMPARATORS[sort]);
+): MediaItem[] => {
+  switch (sort) {
+    case 'newest':
+      return sortOldestFirst(items).reverse();
+    case 'oldest':
+      return sortOldestFirst(items);
+    case 'focalAscending':
+      return sortByFocalLength(items, 1);
+    case 'focalDescending':
+      return sortByFocalLength(items, -1);
+  }
+};

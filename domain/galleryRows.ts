@@ -19,8 +19,9 @@ interface Section {
 
 /** Parses one date for the section, and compares ISO strings for its items. */
 const createDaySection = ({createdAt}: MediaItem): Section => {
-  const start = startOfDay(createdAt).toISOString();
-  const end = endOfDay(createdAt).toISOString();
+  const date = new Date(createdAt);
+  const start = startOfDay(date).toISOString();
+  const end = endOfDay(date).toISOString();
   return {
     header: {type: 'day', key: `day:${start}`, date: start},
     hasItem: item => item.createdAt >= start && item.createdAt <= end,

@@ -30,7 +30,7 @@ test('Viewer', async ({phone}) => {
     {x: 110, y: 200},
     {x: 150, y: 240},
   );
-  await touch.moveTo({x: 70, y: 160}, {x: 190, y: 280});
+  await touch.moveTo({x: 30, y: 120}, {x: 230, y: 320});
   await touch.release();
   await saveScreenshot(phone, 'viewer-zoomed');
 });

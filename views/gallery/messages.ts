@@ -7,7 +7,7 @@ export const messages = createMessages('gallery', {
   select: 'Select',
   selectedCount: '{count, plural, =0 {Select items} other {# selected}}',
   selectAll: 'Select all',
-  deselectAll: 'Deselect all',
+  deselectAll: 'Deselect',
   endSelection: 'Cancel selection',
   slideshow: 'Slideshow',
   collages: 'Collages',

@@ -92,10 +92,10 @@ export const Chrome = ({
         ]}>
         {videoControls || (!isSideBySide && <Caption item={item} />)}
         <View style={isSideBySide && styles.sideBySide}>
-          <View style={isSideBySide && styles.half}>
+          <View style={isSideBySide && styles.sideFilmstrip}>
             <Filmstrip items={items} index={index} />
           </View>
-          <View style={isSideBySide && styles.half}>
+          <View style={isSideBySide && styles.sideActions}>
             <ItemActions
               item={item}
               isReadable={isReadable}
@@ -114,5 +114,6 @@ const styles = StyleSheet.create({
   inert: {pointerEvents: 'none'},
   bar: {backgroundColor: colors.overlay},
   sideBySide: {flexDirection: 'row'},
-  half: {flex: 1},
+  sideFilmstrip: {flex: 1},
+  sideActions: {width: 380},
 });

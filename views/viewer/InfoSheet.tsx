@@ -30,10 +30,10 @@ export const InfoSheet = ({item, onClose}: Props) => {
         <View style={styles.cards}>
           {getHeadlineFacts(intl, item).map(({label, value}) => (
             <View key={label} accessible style={styles.card}>
-              <Text variant="number" numberOfLines={1} style={styles.cardValue}>
+              <Text variant="number" style={styles.cardValue}>
                 {value}
               </Text>
-              <Text variant="micro" color="textSecondary" numberOfLines={1}>
+              <Text variant="micro" color="textSecondary">
                 {label}
               </Text>
             </View>
@@ -56,10 +56,14 @@ export const InfoSheet = ({item, onClose}: Props) => {
 const styles = StyleSheet.create({
   header: {padding: spacing.xs, paddingTop: spacing.sm},
   facts: {flexGrow: 0, paddingHorizontal: spacing.xs},
-  cards: {flexDirection: 'row', gap: spacing.sm, marginVertical: spacing.md},
+  cards: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    marginVertical: spacing.md,
+  },
   card: {
     flexGrow: 1,
-    flexShrink: 1,
     minWidth: '26%',
     gap: 2,
     padding: spacing.md,

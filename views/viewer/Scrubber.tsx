@@ -2,21 +2,13 @@ import {useState} from 'react';
 import {useIntl} from 'react-intl';
 import {type AccessibilityActionEvent, StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
-import Animated, {
-  useAnimatedReaction,
-  useAnimatedStyle,
-} from 'react-native-reanimated';
+import {useAnimatedReaction} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
+import {SliderTrack} from '../../components/SliderTrack';
 import {Text} from '../../components/Text';
 import {clamp} from '../../domain/geometry';
 import {formatDuration} from '../../helpers/format';
-import {
-  colors,
-  fillParent,
-  MIN_TARGET_SIZE,
-  radii,
-  spacing,
-} from '../../helpers/theme';
+import {MIN_TARGET_SIZE, spacing} from '../../helpers/theme';
 import {useLayoutSize} from '../../helpers/useLayoutSize';
 import {messages} from './messages';
 import type {VideoPlayback} from './useVideoPlayback';
@@ -73,10 +65,6 @@ export const Scrubber = ({durationMs, playback}: Props) => {
     seekTo(targetMs);
   };
 
-  const fillStyle = useAnimatedStyle(() => ({
-    width: clamp(positionMs.get() / Math.max(1, durationMs), 0, 1) * trackWidth,
-  }));
-
   return (
     <View style={styles.scrubber}>
       <Text aria-hidden variant="numberSmall">
@@ -95,11 +83,11 @@ export const Scrubber = ({durationMs, playback}: Props) => {
           onAccessibilityAction={stepPosition}
           onLayout={onLayout}
           style={styles.target}>
-          <View style={styles.track}>
-            <Animated.View style={[styles.fill, fillStyle]}>
-              <View style={styles.thumb} />
-            </Animated.View>
-          </View>
+          <SliderTrack
+            value={positionMs}
+            max={Math.max(1, durationMs)}
+            thumbSize={THUMB_SIZE}
+          />
         </View>
       </GestureDetector>
       <Text aria-hidden variant="numberSmall" color="textSecondary">
@@ -117,20 +105,4 @@ const styles = StyleSheet.create({
     gap: spacing.md + 2,
   },
   target: {flex: 1, height: MIN_TARGET_SIZE, justifyContent: 'center'},
-  track: {height: 4, borderRadius: radii.round, backgroundColor: colors.raised},
-  fill: {
-    ...fillParent,
-    right: 'auto',
-    justifyContent: 'center',
-    borderRadius: radii.round,
-    backgroundColor: colors.accent,
-  },
-  thumb: {
-    position: 'absolute',
-    right: -THUMB_SIZE / 2,
-    width: THUMB_SIZE,
-    height: THUMB_SIZE,
-    borderRadius: radii.round,
-    backgroundColor: colors.text,
-  },
 });
