@@ -1,6 +1,7 @@
 import {
   createSelector,
   createSlice,
+  freeze,
   type PayloadAction,
 } from '@reduxjs/toolkit';
 import {
@@ -43,7 +44,8 @@ export const gallerySlice = createSlice({
       state.currentItemId = null;
     },
     setSelectedIds: (state, {payload}: PayloadAction<string[]>) => {
-      state.selectedIds = payload;
+      // Immer does not traverse an array that is already frozen.
+      state.selectedIds = freeze(payload);
     },
     endSelection: state => {
       state.selectedIds = null;
