@@ -13,15 +13,15 @@ export type BatchError =
 
 export const getSlideshowPhotos = (
   items: readonly MediaItem[],
-  isCardPresent: boolean,
+  mountedCardId: string | null,
 ): MediaItem[] =>
   items.filter(
-    item => item.type === 'photo' && isItemAvailable(item, isCardPresent),
+    item => item.type === 'photo' && isItemAvailable(item, mountedCardId),
   );
 
 export const getCollageError = (
   items: readonly MediaItem[],
-  isCardPresent: boolean,
+  mountedCardId: string | null,
 ): BatchError | null => {
   if (items.length < MIN_COLLAGE_PHOTOS || items.length > MAX_COLLAGE_PHOTOS) {
     return 'collagePhotoCount';
@@ -29,19 +29,19 @@ export const getCollageError = (
   if (items.some(item => item.type === 'video')) {
     return 'collageHasVideo';
   }
-  return items.every(item => isItemAvailable(item, isCardPresent))
+  return items.every(item => isItemAvailable(item, mountedCardId))
     ? null
     : 'cardRemoved';
 };
 
 export const getSlideshowError = (
   items: readonly MediaItem[],
-  isCardPresent: boolean,
+  mountedCardId: string | null,
 ): BatchError | null => {
   if (!items.some(item => item.type === 'photo')) {
     return 'slideshowHasNoPhoto';
   }
-  return getSlideshowPhotos(items, isCardPresent).length > 0
+  return getSlideshowPhotos(items, mountedCardId).length > 0
     ? null
     : 'cardRemoved';
 };

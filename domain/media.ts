@@ -39,6 +39,8 @@ export interface MediaItem {
   exposure: Exposure | null;
   favorite: boolean;
   storage: StorageLocation;
+  /** Identifies the SD card that holds the file. Null on internal storage. */
+  cardId: string | null;
   /** The item that this edit or duplicate was made from. */
   sourceId: string | null;
   edits: EditValues | null;
@@ -46,8 +48,11 @@ export interface MediaItem {
   watermarked: boolean;
 }
 
-/** False while the item's SD card is removed. */
+export type FileLocation = Pick<MediaItem, 'storage' | 'cardId' | 'uri'>;
+
+/** False while the item's SD card is removed or another card is mounted. */
 export const isItemAvailable = (
-  item: MediaItem,
-  isCardPresent: boolean,
-): boolean => item.storage === 'internal' || isCardPresent;
+  {storage, cardId}: FileLocation,
+  mountedCardId: string | null,
+): boolean =>
+  storage === 'internal' || (cardId !== null && cardId === mountedCardId);

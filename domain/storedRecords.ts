@@ -7,12 +7,17 @@ import {
 } from './color';
 import type {EditValues} from './edits';
 import type {CropRect} from './geometry';
-import {type Exposure, MEDIA_FORMAT_VERSION, type MediaItem} from './media';
+import {
+  type Exposure,
+  type FileLocation,
+  MEDIA_FORMAT_VERSION,
+  type MediaItem,
+} from './media';
 import type {CaptureSettings} from './renderParams';
 import type {CaptureTime} from './renderRequests';
 
 /** Names a media file that launch deletes unless the record of `id` refers to it. */
-export type OrphanMarker = Pick<MediaItem, 'id' | 'storage' | 'uri'>;
+export type OrphanMarker = FileLocation & Pick<MediaItem, 'id'>;
 
 // Plain predicates instead of yup, because launch validates every record in the library.
 type Predicate = (value: unknown) => boolean;
@@ -101,6 +106,7 @@ export const isMediaItem = hasFields<MediaItem>({
   exposure: isNullOr(isExposure),
   favorite: isBoolean,
   storage: isStorageLocation,
+  cardId: isNullOr(isString),
   sourceId: isNullOr(isString),
   edits: isNullOr(isEditValues),
   sizeBytes: isNumber,
@@ -136,5 +142,6 @@ export const isCaptureJob = hasFields<CaptureJob>({
 export const isOrphanMarker = hasFields<OrphanMarker>({
   id: isString,
   storage: isStorageLocation,
+  cardId: isNullOr(isString),
   uri: isRelativePath,
 });

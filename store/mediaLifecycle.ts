@@ -4,7 +4,7 @@ import {loadLibrary, reconcileCard} from './library/loadLibrary';
 import {refreshStorage} from './library/storageThunks';
 import {restoreThumbnails} from './library/thumbnails';
 import {selectLibraryStatus} from './media';
-import {selectIsCardPresent} from './storage';
+import {selectMountedCardId} from './storage';
 import type {AppThunk} from './thunk';
 
 /**
@@ -48,9 +48,10 @@ export const resumeMedia =
   (): AppThunk<Promise<void>> =>
   async (dispatch, getState, {mediaRuntime}) => {
     await mediaRuntime.initialLoad;
-    const wasCardPresent = selectIsCardPresent(getState());
+    const previousCardId = selectMountedCardId(getState());
     await dispatch(refreshStorage());
-    if (!wasCardPresent && selectIsCardPresent(getState())) {
+    const cardId = selectMountedCardId(getState());
+    if (cardId !== null && cardId !== previousCardId) {
       await dispatch(reconcileCard());
       await dispatch(restoreThumbnails());
     }

@@ -61,6 +61,9 @@ export const storageSlice = createSlice({
     selectVolume: (state, location: StorageLocation) =>
       findVolume(state.volumes, location),
     selectIsCardPresent: state => findVolume(state.volumes, 'sd') !== undefined,
+    /** Android mounts a card at a path that contains its volume serial number. */
+    selectMountedCardId: state =>
+      findVolume(state.volumes, 'sd')?.rootPath ?? null,
     selectSourceImagesSizeBytes: state =>
       state.sourceImages.reduce((total, file) => total + file.sizeBytes, 0),
   },
@@ -78,5 +81,6 @@ export const {
   selectVolumes,
   selectVolume,
   selectIsCardPresent,
+  selectMountedCardId,
   selectSourceImagesSizeBytes,
 } = storageSlice.selectors;

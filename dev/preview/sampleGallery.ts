@@ -110,6 +110,7 @@ const createItem = (
       : {exposureTimeSeconds: 1 / 250, fNumber: 1.8, iso: 64},
     favorite,
     storage: 'internal',
+    cardId: null,
     sourceId: null,
     edits: null,
     sizeBytes,

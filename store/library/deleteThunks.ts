@@ -31,7 +31,7 @@ export const releaseItems =
 const deleteFileAndRecord =
   (item: MediaItem): AppThunk<Promise<void>> =>
   async (dispatch, getState, {fileStorage, keyValueStore}) => {
-    const {id, storage, uri} = item;
+    const {id, storage, cardId, uri} = item;
     const job = selectJob(getState(), id);
     if (job) {
       // A job that outlived its save would restore the item at the next launch.
@@ -40,7 +40,7 @@ const deleteFileAndRecord =
     }
     if (storage === 'sd') {
       // `deleteFile` also succeeds if the card is gone. A launch with the card repeats it.
-      await orphanMarkers.write(keyValueStore, {id, storage, uri});
+      await orphanMarkers.write(keyValueStore, {id, storage, cardId, uri});
     }
     const path = selectItemPath(getState(), item);
     if (path === null) {

@@ -9,7 +9,7 @@ import {messages} from './messages';
 import {itemRecords} from './records';
 import {allocateIdentity, saveItem} from './saveItem';
 import {
-  requirePath,
+  requireItemPath,
   selectDestination,
   selectItemPath,
   selectItemsByIds,
@@ -42,11 +42,7 @@ const duplicateItem =
       throw new Error(`Item ${id} is not in the library`);
     }
     const {width, height, durationMs, exposure} = original;
-    const originalPath = requirePath(
-      getState(),
-      original.storage,
-      original.uri,
-    );
+    const originalPath = requireItemPath(getState(), original);
     const newItem = {
       ...original,
       ...dispatch(allocateIdentity()),

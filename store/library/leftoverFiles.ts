@@ -6,7 +6,7 @@ import {tryForEach} from './batches';
 import {deleteInternalFile} from './files';
 import {orphanMarkers} from './records';
 import type {LibraryScan} from './scanLibrary';
-import {requirePath} from './selectors';
+import {requireItemPath} from './selectors';
 
 /**
  * Deletes what an interrupted save or deletion left. It must not run during a
@@ -29,9 +29,9 @@ export const deleteLeftoverFiles =
     await tryForEach(
       scan.markers.filter(({id}) => !unreadableIds.includes(id)),
       async marker => {
-        const {id, storage, uri} = marker;
+        const {id, storage} = marker;
         if (!items.some(item => item.id === id && item.storage === storage)) {
-          await fileStorage.deleteFile(requirePath(getState(), storage, uri));
+          await fileStorage.deleteFile(requireItemPath(getState(), marker));
         }
         await orphanMarkers.remove(keyValueStore, marker);
       },

@@ -6,8 +6,13 @@ import {
   selectLatestItem,
   selectMediaItems,
   setLibraryStatus,
+  updateItems,
 } from '../media';
-import {addSourceImages, raiseSequenceNumber} from '../storage';
+import {
+  addSourceImages,
+  raiseSequenceNumber,
+  selectMountedCardId,
+} from '../storage';
 import type {AppThunk} from '../thunk';
 import {tryForEach} from './batches';
 import {releaseItems} from './deleteThunks';
@@ -16,22 +21,25 @@ import {itemRecords} from './records';
 import {
   createMissingFileTest,
   type LibraryScan,
+  type Listing,
   listMediaFiles,
   scanLibrary,
 } from './scanLibrary';
+import {selectIsItemAvailable} from './selectors';
 import {deleteSourceImages} from './sourceImages';
 import {refreshVolumes} from './storageThunks';
 
 /** Removes the records whose file is missing, and resolves with the other items. */
 const reconcileItems =
   (scan: LibraryScan): AppThunk<Promise<MediaItem[]>> =>
-  async (_dispatch, _getState, {keyValueStore}) => {
+  async (_dispatch, getState, {keyValueStore}) => {
     const missingFileTests = {
       internal: createMissingFileTest(scan.mediaFiles.internal),
       sd: createMissingFileTest(scan.mediaFiles.sd),
     };
     const isFileMissing = (item: MediaItem) =>
-      missingFileTests[item.storage](item.uri);
+      missingFileTests[item.storage](item.uri) &&
+      selectIsItemAvailable(getState(), item);
     const isSourceMissing = createMissingFileTest(scan.sourceFiles);
 
     await tryForEach(scan.items.values.filter(isFileMissing), item =>
@@ -44,6 +52,23 @@ const reconcileItems =
           ? {...item, sourceImageUri: null}
           : item,
       );
+  };
+
+/** Assigns to the mounted card the items of other cards whose files were copied to it. */
+const assignItemsToCard =
+  (cardFiles: Listing): AppThunk =>
+  (dispatch, getState) => {
+    const cardId = selectMountedCardId(getState());
+    const uris = new Set(cardFiles?.map(file => file.uri));
+    const ids = selectMediaItems(getState())
+      .filter(
+        item =>
+          item.storage === 'sd' && item.cardId !== cardId && uris.has(item.uri),
+      )
+      .map(item => item.id);
+    if (cardId !== null && ids.length > 0) {
+      dispatch(updateItems({ids, changes: {cardId}}));
+    }
   };
 
 /** Registers the source images of saved photos, and deletes the expired and unused ones. */
@@ -95,6 +120,7 @@ export const loadLibrary =
       .filter(item => isThumbnailMissing(item.thumbUri))
       .map(item => item.id);
     dispatch(addItems({items, idsWithoutThumbnail}));
+    dispatch(assignItemsToCard(scan.mediaFiles.sd));
     for (const job of scan.jobs.values) {
       dispatch(addJob({job, status: job.failure ? 'failed' : 'pending'}));
       dispatch(raiseSequenceNumber(job.sequenceNumber));
@@ -112,11 +138,14 @@ export const reconcileCard =
   async (dispatch, getState, {keyValueStore}) => {
     // Read before the listing, which would not include an item saved after it.
     const items = selectMediaItems(getState());
-    const isMissing = createMissingFileTest(
-      await dispatch(listMediaFiles('sd')),
-    );
+    const cardFiles = await dispatch(listMediaFiles('sd'));
+    dispatch(assignItemsToCard(cardFiles));
+    const isMissing = createMissingFileTest(cardFiles);
     const missingItems = items.filter(
-      item => item.storage === 'sd' && isMissing(item.uri),
+      item =>
+        item.storage === 'sd' &&
+        isMissing(item.uri) &&
+        selectIsItemAvailable(getState(), item),
     );
     await tryForEach(missingItems, item =>
       itemRecords.remove(keyValueStore, item),

@@ -11,6 +11,7 @@ import {addItems} from '../media';
 import {
   raiseSequenceNumber,
   selectIsCardPresent,
+  selectMountedCardId,
   selectStorage,
 } from '../storage';
 import type {AppThunk} from '../thunk';
@@ -19,7 +20,7 @@ import {tryOperation} from './batches';
 import {deleteInternalFile, writeFileAtomically} from './files';
 import {messages} from './messages';
 import {itemRecords, orphanMarkers} from './records';
-import {requirePath} from './selectors';
+import {requireItemPath} from './selectors';
 import {refreshVolumes} from './storageThunks';
 import {writeThumbnail} from './thumbnails';
 
@@ -59,8 +60,9 @@ const saveToVolume =
     const {id, storage} = newItem;
     const uri = getMediaUri(newItem);
     const thumbUri = getThumbUri(id);
-    const path = requirePath(getState(), storage, uri);
-    const marker: OrphanMarker = {id, storage, uri};
+    const cardId = storage === 'sd' ? selectMountedCardId(getState()) : null;
+    const marker: OrphanMarker = {id, storage, cardId, uri};
+    const path = requireItemPath(getState(), marker);
     await orphanMarkers.write(keyValueStore, marker);
     try {
       const contentInfo = await writeFileAtomically(
@@ -72,6 +74,7 @@ const saveToVolume =
         ...newItem,
         ...contentInfo,
         formatVersion: MEDIA_FORMAT_VERSION,
+        cardId,
         uri,
         thumbUri,
         favorite: false,

@@ -19,7 +19,7 @@ import {
 } from './records';
 
 /** Null if the volume is not mounted or the listing failed. */
-type Listing = StoredFile[] | null;
+export type Listing = StoredFile[] | null;
 
 export interface LibraryScan {
   items: ReadResult<MediaItem>;

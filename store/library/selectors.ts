@@ -1,5 +1,6 @@
 import {getInitialRenderParams} from '../../domain/itemDetails';
 import {
+  type FileLocation,
   isItemAvailable,
   type MediaItem,
   type StorageLocation,
@@ -11,28 +12,21 @@ import {selectHasThumbnail, selectMediaItem} from '../media';
 import {selectPermissionStatus} from '../permissions';
 import type {RootState} from '../rootReducer';
 import {selectSettings} from '../settings';
-import {selectIsCardPresent, selectStorage, selectVolume} from '../storage';
+import {
+  selectIsCardPresent,
+  selectMountedCardId,
+  selectStorage,
+  selectVolume,
+} from '../storage';
 
 /** Returns the absolute path of `uri`, or null if the volume is not mounted. */
-export const selectPath = (
+const selectPath = (
   state: RootState,
   location: StorageLocation,
   uri: string,
 ): string | null => {
   const volume = selectVolume(state, location);
   return volume ? `${volume.rootPath}/${uri}` : null;
-};
-
-export const requirePath = (
-  state: RootState,
-  location: StorageLocation,
-  uri: string,
-): string => {
-  const path = selectPath(state, location, uri);
-  if (path === null) {
-    throw new Error(`Volume "${location}" of "${uri}" is not mounted`);
-  }
-  return path;
 };
 
 /** Skips the ids that are not in the library. Returns a new array on each call. */
@@ -44,12 +38,25 @@ export const selectItemsByIds = (
 /** False while the item's SD card is removed. */
 export const selectIsItemAvailable = (
   state: RootState,
-  item: MediaItem,
-): boolean => isItemAvailable(item, selectIsCardPresent(state));
+  item: FileLocation,
+): boolean => isItemAvailable(item, selectMountedCardId(state));
 
 /** Null while the item's SD card is removed. */
-export const selectItemPath = (state: RootState, item: MediaItem) =>
-  selectPath(state, item.storage, item.uri);
+export const selectItemPath = (state: RootState, item: FileLocation) =>
+  selectIsItemAvailable(state, item)
+    ? selectPath(state, item.storage, item.uri)
+    : null;
+
+export const requireItemPath = (
+  state: RootState,
+  item: FileLocation,
+): string => {
+  const path = selectItemPath(state, item);
+  if (path === null) {
+    throw new Error(`Volume "${item.storage}" of "${item.uri}" is not mounted`);
+  }
+  return path;
+};
 
 /** Null while the item has no thumbnail. */
 export const selectThumbnailPath = (state: RootState, item: MediaItem) =>

@@ -8,7 +8,7 @@ import {
 import type {AppThunk} from '../thunk';
 import {splitIntoBatches, tryOperation} from './batches';
 import {getInternalPath, writeFileAtomically} from './files';
-import {requirePath} from './selectors';
+import {requireItemPath} from './selectors';
 
 /** Thumbnails restored between two updates of the state. */
 const RESTORE_BATCH_SIZE = 12;
@@ -17,7 +17,7 @@ const RESTORE_BATCH_SIZE = 12;
 export const writeThumbnail =
   (item: MediaItem, thumbnailBase64?: string): AppThunk<Promise<void>> =>
   async (_dispatch, getState, {fileStorage, photoRenderer, videoExporter}) => {
-    const itemPath = requirePath(getState(), item.storage, item.uri);
+    const itemPath = requireItemPath(getState(), item);
     await writeFileAtomically(
       fileStorage,
       getInternalPath(fileStorage, item.thumbUri),

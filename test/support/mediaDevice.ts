@@ -114,6 +114,7 @@ export const seedItems = ({fileStorage, keyValueStore}, itemCount) => {
       exposure: {exposureTimeSeconds: 0.01, fNumber: 1.8, iso: 100},
       favorite: false,
       storage: 'internal',
+      cardId: null,
       sizeBytes: bytes.length,
     };
     keyValueStore.values.set(`media:${item.id}`, JSON.stringify(item));

@@ -1,3 +1,4 @@
+import {FAKE_SD_ROOT_PATH} from '../../dev/fileStorage.fake';
 import {getMediaUri, getThumbUri} from '../../domain/mediaFiles';
 
 const LATEST_CAPTURE_MS = Date.parse('2027-01-10T12:00:00Z');
@@ -24,6 +25,7 @@ export const createItems = (overrides, intervalMs = 1000) =>
       exposure: null,
       favorite: false,
       storage: 'internal',
+      cardId: fields.storage === 'sd' ? FAKE_SD_ROOT_PATH : null,
       sourceId: null,
       edits: null,
       sizeBytes: 1_400_000,

@@ -14,7 +14,7 @@ import {spacing} from '../../helpers/theme';
 import {endSelection, selectSelectedItems} from '../../store/gallery';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {setFavorite, shareItems} from '../../store/library/itemThunks';
-import {selectIsCardPresent} from '../../store/storage';
+import {selectMountedCardId} from '../../store/storage';
 import {showToast} from '../../store/toasts';
 import {batchErrorMessages, messages} from './messages';
 
@@ -24,7 +24,7 @@ export const BatchBar = ({onDelete}: {onDelete(items: MediaItem[]): void}) => {
   const insets = useSafeAreaInsets();
   const dispatch = useAppDispatch();
   const items = useAppSelector(selectSelectedItems);
-  const isCardPresent = useAppSelector(selectIsCardPresent);
+  const mountedCardId = useAppSelector(selectMountedCardId);
   const itemIds = items.map(item => item.id);
   const isEmpty = items.length === 0;
   const areAllFavorites = !isEmpty && items.every(item => item.favorite);
@@ -66,7 +66,7 @@ export const BatchBar = ({onDelete}: {onDelete(items: MediaItem[]): void}) => {
         label={formatMessage(mediaMessages.collage)}
         {...createActionProps(
           () => navigator.push('Collage', {itemIds}),
-          getCollageError(items, isCardPresent),
+          getCollageError(items, mountedCardId),
         )}
       />
       <ActionButton
@@ -74,7 +74,7 @@ export const BatchBar = ({onDelete}: {onDelete(items: MediaItem[]): void}) => {
         label={formatMessage(messages.slideshow)}
         {...createActionProps(
           () => navigator.push('Slideshow', {itemIds}),
-          getSlideshowError(items, isCardPresent),
+          getSlideshowError(items, mountedCardId),
         )}
       />
       <ActionButton

@@ -11,7 +11,7 @@ import {useWakeLock} from '../../helpers/useWakeLock';
 import type {ScreenParams} from '../../services/screens';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {selectItemsByIds} from '../../store/library/selectors';
-import {selectIsCardPresent} from '../../store/storage';
+import {selectMountedCardId} from '../../store/storage';
 import {showToast} from '../../store/toasts';
 import {messages} from './messages';
 import {PauseControls} from './PauseControls';
@@ -32,7 +32,7 @@ export const Slideshow = ({itemIds}: ScreenParams['Slideshow']) => {
     state =>
       getSlideshowPhotos(
         selectItemsByIds(state, itemIds),
-        selectIsCardPresent(state),
+        selectMountedCardId(state),
       ),
     shallowEqual,
   );
