@@ -26,16 +26,17 @@ export interface StoredFile {
 export const isAlmostFull = (freeBytes: number): boolean =>
   freeBytes < MIN_FREE_BYTES;
 
-export const isSourceImageExpired = (uri: string, nowMs: number): boolean =>
+const isSourceImageExpired = (uri: string, nowMs: number): boolean =>
   nowMs - getSourceImageTimeMs(uri) >= SOURCE_IMAGE_LIFETIME_MS;
 
-/** Returns the oldest `sourceImages` whose removal frees enough internal storage. */
+/** Returns the expired `sourceImages`, and the next oldest until enough internal storage is free. */
 export const getSourceImagesToEvict = (
   sourceImages: readonly StoredFile[],
   internalFreeBytes: number,
+  nowMs: number,
 ): StoredFile[] => {
   if (internalFreeBytes >= EVICTION_TARGET_FREE_BYTES) {
-    return [];
+    return sourceImages.filter(({uri}) => isSourceImageExpired(uri, nowMs));
   }
   const oldestFirst = [...sourceImages].sort(
     (a, b) => getSourceImageTimeMs(a.uri) - getSourceImageTimeMs(b.uri),
@@ -43,10 +44,12 @@ export const getSourceImagesToEvict = (
   const evicted: StoredFile[] = [];
   let freeBytes = internalFreeBytes;
   for (const sourceImage of oldestFirst) {
-    evicted.push(sourceImage);
-    freeBytes += sourceImage.sizeBytes;
-    if (freeBytes >= EVICTION_TARGET_FREE_BYTES) {
-      break;
+    if (
+      freeBytes < EVICTION_TARGET_FREE_BYTES ||
+      isSourceImageExpired(sourceImage.uri, nowMs)
+    ) {
+      evicted.push(sourceImage);
+      freeBytes += sourceImage.sizeBytes;
     }
   }
   return evicted;

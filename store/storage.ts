@@ -8,6 +8,8 @@ export interface StorageState {
   volumes: Volume[];
   /** The source images of saved photos. Those of unsaved jobs are not listed. */
   sourceImages: StoredFile[];
+  /** The source image that is open in the Editor, which is neither expired nor evicted. */
+  retainedSourceUri: string | null;
   /** Persisted, so that a removed card is announced once and not at every launch. */
   wasCardMounted: boolean;
   /** Persisted, so that a capture need not wait for the library to load. */
@@ -19,6 +21,7 @@ export interface StorageState {
 const initialState: StorageState = {
   volumes: [],
   sourceImages: [],
+  retainedSourceUri: null,
   wasCardMounted: false,
   lastSequenceNumber: 0,
   hasRequestedDeviceGallery: false,
@@ -48,6 +51,9 @@ export const storageSlice = createSlice({
     removeSourceImages: (state, {payload: uris}: PayloadAction<string[]>) => {
       state.sourceImages = omitSourceImages(state, uris);
     },
+    setRetainedSourceUri: (state, {payload}: PayloadAction<string | null>) => {
+      state.retainedSourceUri = payload;
+    },
     raiseSequenceNumber: (state, {payload}: PayloadAction<number>) => {
       state.lastSequenceNumber = Math.max(state.lastSequenceNumber, payload);
     },
@@ -73,6 +79,7 @@ export const {
   setVolumes,
   addSourceImages,
   removeSourceImages,
+  setRetainedSourceUri,
   raiseSequenceNumber,
   markDeviceGalleryRequested,
 } = storageSlice.actions;

@@ -8,6 +8,7 @@ import {
   readJsonFile,
 } from '../../test/support/mediaDevice';
 import {updateSettings} from '../settings';
+import {setRetainedSourceUri} from '../storage';
 import {selectEditorSource} from './selectors';
 import {removeAllSourceImages} from './storageThunks';
 
@@ -132,6 +133,7 @@ it('reports a failed edit to the caller and the user', async () => {
 
 it('blocks an edit below 200 MB without evicting its source image', async () => {
   const original = await app.takePhoto();
+  app.dispatch(setRetainedSourceUri(original.sourceImageUri));
   device.fileStorage.freeBytes.internal.set(100e6);
 
   expect(await app.editPhoto(original)).toBeNull();

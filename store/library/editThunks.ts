@@ -25,7 +25,7 @@ const renderAndSave =
     failureMessage: Message,
   ): AppThunk<Promise<MediaItem | null>> =>
   async (dispatch, getState) => {
-    if (!(await dispatch(ensureFreeSpace(details.sourceImageUri)))) {
+    if (!(await dispatch(ensureFreeSpace()))) {
       return null;
     }
     const newItem = {

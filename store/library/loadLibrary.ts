@@ -1,5 +1,4 @@
 import type {MediaItem} from '../../domain/media';
-import {isSourceImageExpired} from '../../domain/storageRules';
 import {addJob, selectJobs} from '../jobs';
 import {
   addItems,
@@ -71,10 +70,10 @@ const assignItemsToCard =
     }
   };
 
-/** Registers the source images of saved photos, and deletes the expired and unused ones. */
+/** Registers the source images of saved photos, and deletes the unused ones. */
 const reconcileSourceImages =
   (scan: LibraryScan): AppThunk<Promise<void>> =>
-  async (dispatch, getState, {clock}) => {
+  async (dispatch, getState) => {
     // The source of a job is the only copy of its capture.
     const jobIds = selectJobs(getState())
       .map(job => job.id)
@@ -90,13 +89,8 @@ const reconcileSourceImages =
     // An unreadable record can refer to any source image.
     const isUnused = (uri: string) =>
       scan.items.unreadableIds.length === 0 && !usedUris.has(uri);
-    const nowMs = clock.getNowMs();
     await dispatch(
-      deleteSourceImages(
-        files
-          .map(file => file.uri)
-          .filter(uri => isUnused(uri) || isSourceImageExpired(uri, nowMs)),
-      ),
+      deleteSourceImages(files.map(file => file.uri).filter(isUnused)),
     );
   };
 

@@ -25,15 +25,15 @@ export const deleteSourceImages =
     return deletedUris.size;
   };
 
-/** Frees internal storage if it is low, sparing `retainedUri`. Resolves with the number evicted. */
+/** Deletes the expired source images, and more if internal storage is low. Resolves with their number. */
 export const evictSourceImages =
-  (retainedUri: string | null): AppThunk<Promise<number>> =>
-  (dispatch, getState) => {
+  (): AppThunk<Promise<number>> =>
+  (dispatch, getState, {clock}) => {
+    const {sourceImages, retainedSourceUri} = selectStorage(getState());
     const evicted = getSourceImagesToEvict(
-      selectStorage(getState()).sourceImages.filter(
-        file => file.uri !== retainedUri,
-      ),
+      sourceImages.filter(file => file.uri !== retainedSourceUri),
       selectVolume(getState(), 'internal')?.freeBytes ?? Infinity,
+      clock.getNowMs(),
     );
     return dispatch(deleteSourceImages(evicted.map(file => file.uri)));
   };

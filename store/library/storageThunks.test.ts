@@ -137,6 +137,14 @@ describe('source images', () => {
     expect(listPaths(device, '/internal/sources')).toHaveLength(1);
   });
 
+  it('expire while the process keeps running', async () => {
+    device.clock.advanceByMs(30 * DAY_MS - 1);
+
+    await app.dispatch(resumeMedia());
+
+    expect(getKeptFlags(app)).toEqual([false, true]);
+  });
+
   it('are evicted oldest first, and only as far as needed', async () => {
     device.fileStorage.freeBytes.internal.set(250e6 - 1000);
 

@@ -44,25 +44,23 @@ export const refreshVolumes =
     }
   };
 
-/** Measures the volumes, and evicts source images other than `retainedUri` if space is low. */
-export const refreshStorage =
-  (retainedUri: string | null = null): AppThunk<Promise<void>> =>
-  async dispatch => {
+/** Measures the volumes, and evicts the source images that are expired or take needed space. */
+export const refreshStorage = (): AppThunk<Promise<void>> => async dispatch => {
+  await dispatch(refreshVolumes());
+  if ((await dispatch(evictSourceImages())) > 0) {
     await dispatch(refreshVolumes());
-    if ((await dispatch(evictSourceImages(retainedUri))) > 0) {
-      await dispatch(refreshVolumes());
-    }
-  };
+  }
+};
 
 /** Applies the 200 MB rule to a new measurement. Shows its notice and resolves with false if it blocks. */
 export const ensureFreeSpace =
-  (retainedUri: string | null = null): AppThunk<Promise<boolean>> =>
+  (): AppThunk<Promise<boolean>> =>
   async (dispatch, getState, {mediaRuntime}) => {
-    await dispatch(refreshStorage(retainedUri));
+    await dispatch(refreshStorage());
     if (selectIsStorageAlmostFull(getState())) {
       // The source images to evict are known only once the library has loaded.
       await mediaRuntime.initialLoad;
-      await dispatch(refreshStorage(retainedUri));
+      await dispatch(refreshStorage());
     }
     const isBlocked = selectIsStorageAlmostFull(getState());
     if (isBlocked) {

@@ -1,4 +1,4 @@
-import {useMemo, useState} from 'react';
+import {useEffect, useMemo, useState} from 'react';
 import {useIntl} from 'react-intl';
 import {useStore} from 'react-redux';
 import {PendingScreen} from '../../components/editing/PendingScreen';
@@ -6,6 +6,7 @@ import {usePreviewImages} from '../../helpers/usePreviewImages';
 import type {ScreenParams} from '../../services/screens';
 import {selectEditorSource} from '../../store/library/selectors';
 import type {RootState} from '../../store/rootReducer';
+import {setRetainedSourceUri} from '../../store/storage';
 import {messages} from './messages';
 import {PhotoEditor} from './PhotoEditor';
 
@@ -19,6 +20,13 @@ export const Editor = ({itemId, initialTab}: ScreenParams['Editor']) => {
   const paths = useMemo(() => source && [source.sourcePath], [source]);
   const previews = usePreviewImages(paths, PREVIEW_MAX_SIDE_PX);
   const preview = Array.isArray(previews) && previews[0];
+
+  useEffect(() => {
+    store.dispatch(setRetainedSourceUri(source?.item.sourceImageUri ?? null));
+    return () => {
+      store.dispatch(setRetainedSourceUri(null));
+    };
+  }, [store, source]);
 
   return source && preview ? (
     <PhotoEditor source={source} preview={preview} initialTab={initialTab} />
