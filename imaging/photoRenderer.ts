@@ -3,6 +3,7 @@ import type {
   PhotoRequest,
   RenderedPhoto,
 } from '../domain/renderRequests';
+import {createSerialQueue} from '../domain/serialQueue';
 import {getPhotoRegion} from './drawPhoto';
 import {insertExif} from './jpeg/encodeExif';
 import {EMPTY_EXIF} from './jpeg/exif';
@@ -29,15 +30,7 @@ export const createSkiaPhotoRenderer = (
   runTask: RunTask,
 ) => {
   // One decoded 48 MP source takes 195 MB, so requests never overlap.
-  let lastRequest: Promise<unknown> = Promise.resolve();
-  const enqueue = <T>(request: () => Promise<T>): Promise<T> => {
-    const result = lastRequest.then(request);
-    lastRequest = result.then(
-      () => undefined,
-      () => undefined,
-    );
-    return result;
-  };
+  const enqueue = createSerialQueue();
   const readJpeg = async (path: string) => openJpeg(await readBytes(path));
 
   return {

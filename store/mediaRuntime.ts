@@ -1,3 +1,4 @@
+import {createSerialQueue, type SerialQueue} from '../domain/serialQueue';
 import type {Recording} from '../services/camera';
 
 /** The promises and handles that the media thunks of one store share. */
@@ -5,18 +6,12 @@ export interface MediaRuntime {
   /** Null until launch. Resolves when the library has loaded or failed to. */
   initialLoad: Promise<void> | null;
   activeRecording: Recording | null;
-  /** Runs `task` after every task passed earlier has settled. */
-  runSerially(task: () => Promise<void>): Promise<void>;
+  /** Loads the library and saves captures. */
+  runSerially: SerialQueue;
 }
 
-export const createMediaRuntime = (): MediaRuntime => {
-  let lastTask = Promise.resolve();
-  return {
-    initialLoad: null,
-    activeRecording: null,
-    runSerially: task => {
-      lastTask = lastTask.then(task, task);
-      return lastTask;
-    },
-  };
-};
+export const createMediaRuntime = (): MediaRuntime => ({
+  initialLoad: null,
+  activeRecording: null,
+  runSerially: createSerialQueue(),
+});

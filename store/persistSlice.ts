@@ -7,6 +7,7 @@ import {
 } from 'redux-persist';
 import type {Schema} from 'yup';
 import type {KeyValueStore} from '../services/keyValueStore';
+import {parseJson} from './parseJson';
 
 const PERSIST_VERSION = 1;
 const MAX_READ_ATTEMPTS = 3;
@@ -44,15 +45,6 @@ const createGuardedStorage = (keyValueStore: KeyValueStore): Storage => {
     },
     removeItem: (key: string) => keyValueStore.removeItem(key),
   };
-};
-
-/** Returns undefined for invalid JSON, so that one corrupt field leaves the others readable. */
-const parseJson = (text: string): unknown => {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
 };
 
 /** Persists the fields in `fieldSchemas`. A stored field that is invalid keeps its initial value. */

@@ -1,4 +1,5 @@
 import {type CameraSession, VisionCamera} from 'react-native-vision-camera';
+import {createSerialQueue} from '../../domain/serialQueue';
 import type {Size} from '../../domain/geometry';
 import {createConnection, type SessionConfig} from './connection';
 import type {LensControls} from './lensControls';
@@ -24,17 +25,11 @@ export interface Capture {
  * on Android, configuring any session unbinds the outputs of all.
  */
 export const createSessionManager = (lensControls: LensControls) => {
-  let queue: Promise<unknown> = Promise.resolve();
+  const enqueue = createSerialQueue();
   let session: CameraSession | null = null;
   let request: SessionRequest | null = null;
   let applied: {config: SessionConfig; hasFrameOutput: boolean} | null = null;
   const captures = new Set<Capture>();
-
-  const enqueue = <Result>(operation: () => Promise<Result>) => {
-    const result = queue.then(operation);
-    queue = result.catch(() => {});
-    return result;
-  };
 
   const interruptCaptures = () =>
     captures.forEach(capture => capture.interrupt?.());

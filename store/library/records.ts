@@ -7,6 +7,7 @@ import {
   type OrphanMarker,
 } from '../../domain/storedRecords';
 import type {KeyValueStore} from '../../services/keyValueStore';
+import {parseJson} from '../parseJson';
 import {splitIntoBatches} from './batches';
 
 /** Below SQLite's limit of 999 variables in one statement. */
@@ -28,14 +29,6 @@ const readBatch = (keyValueStore: KeyValueStore, keys: string[]) =>
     return texts;
   });
 
-const parseRecord = (text: string | null | undefined): unknown => {
-  try {
-    return JSON.parse(text ?? '');
-  } catch {
-    return null;
-  }
-};
-
 /** Stores each value as JSON under its own key, `<keyPrefix><id>`. */
 const createCollection = <Value>(
   keyPrefix: string,
@@ -56,7 +49,7 @@ const createCollection = <Value>(
       const texts = await readBatch(keyValueStore, batch);
       for (const key of batch) {
         const id = key.slice(keyPrefix.length);
-        const value = parseRecord(texts[key]);
+        const value = parseJson(texts[key] ?? '');
         if (isValid(value) && getId(value) === id) {
           result.values.push(value);
         } else {
