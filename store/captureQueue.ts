@@ -32,10 +32,20 @@ const failJob =
     );
   };
 
+const copyAndRemoveJob =
+  (job: CaptureJob): AppThunk<Promise<void>> =>
+  async (dispatch, _getState, {keyValueStore}) => {
+    await tryOperation(dispatch(resolveDeviceGalleryAccess()));
+    // Removed before the copy is made, so that no relaunch makes a second one.
+    await jobRecords.remove(keyValueStore, job);
+    await dispatch(copyToDeviceGallery(job.id));
+    dispatch(removeJob(job.id));
+  };
+
 /** The steps after the record is written. If one rejects, the next launch repeats them. */
 const finishJob =
   (job: CaptureJob): AppThunk<Promise<void>> =>
-  async (dispatch, _getState, {fileStorage, keyValueStore}) => {
+  async (dispatch, _getState, {fileStorage, mediaRuntime}) => {
     const {id, sourceUri: uri} = job;
     dispatch(updateJob({id, status: 'saved'}));
     if (job.type === 'video') {
@@ -47,11 +57,10 @@ const finishJob =
           .then(sizeBytes => dispatch(addSourceImages([{uri, sizeBytes}]))),
       );
     }
-    await tryOperation(dispatch(resolveDeviceGalleryAccess()));
-    // Removed before the copy is made, so that no relaunch makes a second one.
-    await jobRecords.remove(keyValueStore, job);
-    await dispatch(copyToDeviceGallery(id));
-    dispatch(removeJob(id));
+    // Not awaited, so that the next capture is saved meanwhile.
+    tryOperation(
+      mediaRuntime.runDeviceGalleryCopy(() => dispatch(copyAndRemoveJob(job))),
+    );
   };
 
 /** Makes one attempt. Rejects, leaving the job pending, if another one might succeed. */

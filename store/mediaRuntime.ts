@@ -8,10 +8,13 @@ export interface MediaRuntime {
   activeRecording: Recording | null;
   /** Loads the library and saves captures. */
   runSerially: SerialQueue;
+  /** A separate queue, because a copy can wait for the user to answer a permission prompt. */
+  runDeviceGalleryCopy: SerialQueue;
 }
 
 export const createMediaRuntime = (): MediaRuntime => ({
   initialLoad: null,
   activeRecording: null,
   runSerially: createSerialQueue(),
+  runDeviceGalleryCopy: createSerialQueue(),
 });

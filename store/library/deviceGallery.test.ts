@@ -59,6 +59,26 @@ describe('before media access is granted', () => {
     expect(device.deviceGallery.copiedPaths).toEqual([app.getPath(item)]);
   });
 
+  it('saves later captures while the prompt is unanswered', async () => {
+    suspendCalls(device.permissions, 'request');
+
+    await app.takePhoto();
+    await app.takePhoto();
+
+    expect(app.getItems()).toHaveLength(2);
+  });
+
+  it('copies the captures that were saved during the prompt', async () => {
+    const answerPrompt = suspendCalls(device.permissions, 'request');
+    await app.takePhoto();
+    await app.takePhoto();
+
+    answerPrompt();
+    await waitUntilIdle();
+
+    expect(device.deviceGallery.copiedPaths).toHaveLength(2);
+  });
+
   it('does not ask during a recording', async () => {
     const resumeRendering = suspendCalls(device.photoRenderer, 'renderPhoto');
     await app.pressShutter();

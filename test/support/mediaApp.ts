@@ -159,5 +159,6 @@ export const startApp = async device => {
 export const launchApp = async device => {
   const app = await startApp(device);
   await app.dispatch(launchMedia());
+  await waitUntilIdle();
   return app;
 };
