@@ -80,3 +80,15 @@ it('does not restore a deleted item from a job that outlived its save', async ()
 
   expect([...nextApp.getItems(), ...nextApp.getJobs()]).toEqual([]);
 });
+
+it('deletes the uncropped recording that outlived the save of its video', async () => {
+  const restoreDeletion = failCalls(device.fileStorage, 'deleteFile', path =>
+    path.startsWith('/internal/recordings'),
+  );
+  const video = await app.recordVideo();
+  restoreDeletion();
+
+  await app.dispatch(deleteItems([video.id]));
+
+  expect(listPaths(device, '/internal')).toEqual([]);
+});

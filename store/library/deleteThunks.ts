@@ -33,6 +33,10 @@ const deleteFileAndRecord =
   async (dispatch, getState, {fileStorage, keyValueStore}) => {
     const {id, storage, cardId, uri} = item;
     const job = selectJob(getState(), id);
+    if (job?.type === 'video') {
+      // Nothing but its job refers to the uncropped recording.
+      await deleteInternalFile(fileStorage, job.sourceUri);
+    }
     if (job) {
       // A job that outlived its save would restore the item at the next launch.
       await jobRecords.remove(keyValueStore, job);
