@@ -4,6 +4,7 @@ import {refreshEntitlement} from '../store/billingThunks';
 import {startFeedbackQueue} from '../store/feedbackQueue';
 import {launchMedia, resumeMedia} from '../store/mediaLifecycle';
 import {refreshPermissions} from '../store/permissionThunks';
+import {flushPersistedState} from '../store/persistThunks';
 import type {AppStore} from '../store/store';
 import {watchAccessExpiry} from '../store/watchAccessExpiry';
 
@@ -28,6 +29,8 @@ export const runLaunchTasks = (
     if (isForeground) {
       refreshDeviceState();
       dispatch(resumeMedia());
+    } else {
+      dispatch(flushPersistedState());
     }
   });
   networkStatus.subscribe(isConnected => {

@@ -1,5 +1,6 @@
 import {shouldShowInterstitial} from '../domain/interstitial';
 import {grantUnlock, selectIsSubscriber} from './access';
+import {flushPersistedState} from './persistThunks';
 import {selectIsRecording} from './recording';
 import {selectSettings, updateSettings} from './settings';
 import type {AppThunk} from './thunk';
@@ -22,6 +23,7 @@ export const watchRewardedAd =
       const {granted} = await ads.showRewarded();
       if (granted) {
         dispatch(grantUnlock(clock.getNowMs()));
+        dispatch(flushPersistedState());
       }
       return granted;
     } catch {
@@ -34,6 +36,8 @@ export const openGallery =
   (): AppThunk<Promise<void>> =>
   async (dispatch, getState, {ads, clock, navigator, networkStatus}) => {
     navigator.push('Gallery', {});
+    // Nothing is awaited between the read and the update of the count, so opens may overlap.
+    const isOnline = await networkStatus.isConnected();
     if (selectIsSubscriber(getState())) {
       return;
     }
@@ -43,7 +47,6 @@ export const openGallery =
     dispatch(updateSettings({galleryOpensSinceAd}));
 
     const nowMs = clock.getNowMs();
-    const isOnline = await networkStatus.isConnected();
     const isRecording = selectIsRecording(getState());
     if (
       !shouldShowInterstitial({

@@ -1,4 +1,5 @@
 import {createFakeKeyValueStore} from '../dev/keyValueStore.fake';
+import {flushPersistedState} from './persistThunks';
 import {selectSettings, updateSettings} from './settings';
 import {loadStore} from './store';
 
@@ -18,6 +19,9 @@ const createStoreWithSettings = async settings => {
 
 const loadSettings = async keyValueStore =>
   selectSettings((await loadStore({keyValueStore})).getState());
+
+const getToastIds = store =>
+  store.getState().toasts.map(toast => toast.message.id);
 
 const replaceStoredField = ({values}, field, text) =>
   values.set(
@@ -50,6 +54,17 @@ it.each(['{"truncated', '"wide"', '31', 'null'])(
   },
 );
 
+it('reports the first write that fails', async () => {
+  const setItem = () => Promise.reject(new Error('ENOSPC'));
+  const keyValueStore = {...createFakeKeyValueStore(), setItem};
+  const store = await loadStore({keyValueStore});
+
+  store.dispatch(flushPersistedState());
+  await waitForWrites();
+
+  expect(getToastIds(store)).toEqual(['persistence.writeFailed']);
+});
+
 describe('failure case 14: the store fails to read at launch', () => {
   it('loads the stored settings after one failed read', async () => {
     const keyValueStore = await createStoreWithSettings({focalMm: 28});
@@ -64,6 +79,15 @@ describe('failure case 14: the store fails to read at launch', () => {
     };
 
     expect(await loadSettings(keyValueStore)).toMatchObject({focalMm: 28});
+  });
+
+  it('reports settings that it could not read', async () => {
+    const getItem = () => Promise.reject(new Error('I/O error'));
+    const keyValueStore = {...createFakeKeyValueStore(), getItem};
+
+    const store = await loadStore({keyValueStore});
+
+    expect(getToastIds(store)).toEqual(['persistence.readFailed']);
   });
 
   it('does not overwrite settings that it could not read', async () => {

@@ -9,6 +9,13 @@ import type {Schema} from 'yup';
 import type {KeyValueStore} from '../services/keyValueStore';
 import {parseJson} from './parseJson';
 
+export type PersistFailure = 'readFailed' | 'writeFailed';
+
+export interface PersistOptions {
+  keyValueStore: KeyValueStore;
+  onFailure(failure: PersistFailure): void;
+}
+
 const PERSIST_VERSION = 1;
 const MAX_READ_ATTEMPTS = 3;
 
@@ -22,7 +29,10 @@ export type FieldSchemas<State> = Partial<Record<keyof State & string, Schema>>;
  * After a failed read, redux-persist starts from the initial state and writes it
  * back. This storage retries the read, and never writes a key it could not read.
  */
-const createGuardedStorage = (keyValueStore: KeyValueStore): Storage => {
+const createGuardedStorage = ({
+  keyValueStore,
+  onFailure,
+}: PersistOptions): Storage => {
   let isWritable = false;
   return {
     getItem: async (key: string) => {
@@ -33,6 +43,7 @@ const createGuardedStorage = (keyValueStore: KeyValueStore): Storage => {
           return value;
         } catch (error) {
           if (attempt === MAX_READ_ATTEMPTS) {
+            onFailure('readFailed');
             throw error;
           }
         }
@@ -40,7 +51,10 @@ const createGuardedStorage = (keyValueStore: KeyValueStore): Storage => {
     },
     setItem: async (key: string, value: string) => {
       if (isWritable) {
-        await keyValueStore.setItem(key, value);
+        // The next change writes the whole slice again.
+        await keyValueStore
+          .setItem(key, value)
+          .catch(() => onFailure('writeFailed'));
       }
     },
     removeItem: (key: string) => keyValueStore.removeItem(key),
@@ -51,7 +65,7 @@ const createGuardedStorage = (keyValueStore: KeyValueStore): Storage => {
 export const persistSlice = <State extends object>(
   slice: {name: string; reducer: Reducer<State>},
   fieldSchemas: FieldSchemas<State>,
-  keyValueStore: KeyValueStore,
+  options: PersistOptions,
 ): Reducer<State> => {
   const selectValidFields = (stored: Partial<State>) =>
     Object.fromEntries(
@@ -67,7 +81,7 @@ export const persistSlice = <State extends object>(
   const config = {
     key: slice.name,
     version: PERSIST_VERSION,
-    storage: createGuardedStorage(keyValueStore),
+    storage: createGuardedStorage(options),
     whitelist: Object.keys(fieldSchemas),
     migrate: createMigrate(MIGRATIONS[slice.name] ?? {}),
     deserialize: parseJson,

@@ -1,5 +1,4 @@
 import {combineReducers} from '@reduxjs/toolkit';
-import type {KeyValueStore} from '../services/keyValueStore';
 import {accessSlice} from './access';
 import {feedbackSlice} from './feedback';
 import {feedbackFormSlice} from './feedbackForm';
@@ -13,21 +12,20 @@ import {
   SETTINGS_FIELD_SCHEMAS,
   STORAGE_FIELD_SCHEMAS,
 } from './persistedFields';
-import {persistSlice} from './persistSlice';
+import {type PersistOptions, persistSlice} from './persistSlice';
 import {recordingSlice} from './recording';
 import {settingsSlice} from './settings';
 import {storageSlice} from './storage';
 import {toastsSlice} from './toasts';
 
-export const createRootReducer = (keyValueStore: KeyValueStore) =>
+export const createRootReducer = (persistOptions: PersistOptions) =>
   combineReducers({
-    access: persistSlice(accessSlice, ACCESS_FIELD_SCHEMAS, keyValueStore),
-
+    access: persistSlice(accessSlice, ACCESS_FIELD_SCHEMAS, persistOptions),
     feedback: feedbackSlice.reducer,
     feedbackForm: persistSlice(
       feedbackFormSlice,
       FEEDBACK_FORM_FIELD_SCHEMAS,
-      keyValueStore,
+      persistOptions,
     ),
     gallery: gallerySlice.reducer,
     jobs: jobsSlice.reducer,
@@ -37,9 +35,9 @@ export const createRootReducer = (keyValueStore: KeyValueStore) =>
     settings: persistSlice(
       settingsSlice,
       SETTINGS_FIELD_SCHEMAS,
-      keyValueStore,
+      persistOptions,
     ),
-    storage: persistSlice(storageSlice, STORAGE_FIELD_SCHEMAS, keyValueStore),
+    storage: persistSlice(storageSlice, STORAGE_FIELD_SCHEMAS, persistOptions),
     toasts: toastsSlice.reducer,
   });
 

@@ -3,7 +3,10 @@ import type {Services} from '../services/services';
 import type {MediaRuntime} from './mediaRuntime';
 import type {RootState} from './rootReducer';
 
-type ThunkExtra = Services & {mediaRuntime: MediaRuntime};
+export type ThunkExtra = Services & {
+  mediaRuntime: MediaRuntime;
+  flushPersistor(): void;
+};
 
 export type AppThunk<Result = void> = ThunkAction<
   Result,
