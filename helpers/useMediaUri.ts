@@ -3,7 +3,7 @@ import {useAppSelector} from '../store/hooks';
 import {selectItemPath, selectThumbnailPath} from '../store/library/selectors';
 import {useServices} from './services';
 
-const useUri = (item: MediaItem, selectPath: typeof selectItemPath) => {
+const useUri = (item: MediaItem, selectPath: typeof selectThumbnailPath) => {
   const {fileStorage} = useServices();
   const path = useAppSelector(state => selectPath(state, item));
   return path === null ? null : fileStorage.toUri(path);
