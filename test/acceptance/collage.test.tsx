@@ -1,8 +1,11 @@
+import {updateSettings} from '../../store/settings';
 import {
   getScreen,
+  launchAsSubscriber,
   launchToCamera,
   press,
   pressAndroidBack,
+  runAndSettle,
 } from '../support/app';
 import {getControl, performAccessibilityAction} from '../support/cameraScreen';
 import {
@@ -14,7 +17,15 @@ import {
   takePhoto,
 } from '../support/editing';
 import {getTiles, selectTiles} from '../support/gallery';
-import {BLUE, getColorAt, getMaxError, GREEN, RED} from '../support/images';
+import {
+  BLUE,
+  getColorAt,
+  getMaxError,
+  getMeanError,
+  GREEN,
+  RED,
+} from '../support/images';
+import {listPaths} from '../support/mediaDevice';
 
 /** The first photo has four colored quadrants, and the second is blue. */
 const launchToCollage = async () => {
@@ -124,4 +135,36 @@ it('shows the saved collage in the Gallery, and ends the selection', async () =>
 
   expect(getTiles()).toHaveLength(3);
   expect(getControl('Select')).toBeOnTheScreen();
+});
+
+describe('with the watermark on', () => {
+  const openCollageOfNewPhotos = async (app, {watermark}) => {
+    const items = [
+      await takePhoto(app, {watermark}),
+      await takePhoto(app, {watermark}, () => BLUE),
+    ];
+    await runAndSettle(() =>
+      app.store.dispatch(updateSettings({watermark: true})),
+    );
+    await openCollage(app, items);
+  };
+
+  it('shows only its own mark over watermarked photos', async () => {
+    const app = await launchAsSubscriber();
+    await openCollageOfNewPhotos(app, {watermark: false});
+    const expected = await savePixels(app);
+
+    await openCollageOfNewPhotos(app, {watermark: true});
+
+    expect(getMeanError(await savePixels(app), expected)).toBe(0);
+  });
+
+  it('leaves no unmarked copy behind', async () => {
+    const app = await launchAsSubscriber();
+    await openCollageOfNewPhotos(app, {watermark: true});
+
+    await press('Save');
+
+    expect(listPaths(app.services, '/internal/media')).toHaveLength(3);
+  });
 });

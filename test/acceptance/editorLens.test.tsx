@@ -54,6 +54,20 @@ it('makes an 85 mm Mono photo equal to a 35 mm Warm Film capture', async () => {
   ).toBe(0);
 });
 
+it('saves an edit after the user has left the app to free storage', async () => {
+  const app = await launchToCamera();
+  const {appLifecycle, fileStorage} = app.services;
+  const original = await takePhoto(app);
+  await openEditor(app, original, 'lens');
+  await press('Warm Film');
+
+  await runAndSettle(() => appLifecycle.foreground.set(false));
+  fileStorage.freeBytes.internal.set(220e6);
+  await runAndSettle(() => appLifecycle.foreground.set(true));
+
+  expect((await saveItem(app)).sourceId).toBe(original.id);
+});
+
 it('saves the chosen mood intensity', async () => {
   const app = await launchToCamera();
   await openEditor(app, await takePhoto(app), 'lens');
