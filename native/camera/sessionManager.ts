@@ -1,6 +1,6 @@
 import {type CameraSession, VisionCamera} from 'react-native-vision-camera';
-import {createSerialQueue} from '../../domain/serialQueue';
 import type {Size} from '../../domain/geometry';
+import {createSerialQueue} from '../../domain/serialQueue';
 import {createConnection, type SessionConfig} from './connection';
 import type {LensControls} from './lensControls';
 
