@@ -2,6 +2,7 @@ import {ROTATING_SCREENS} from '../../services/screens';
 import {PHONE_METRICS, toLandscape} from '../display.fake';
 import {createCommonFakes} from '../fakeServices';
 import {createObservable} from '../observable';
+import {createFakePhotoRenderer} from '../photoRenderer.fake';
 import {
   createUriResolver,
   downloadFile,
@@ -13,11 +14,13 @@ import {createPreviewVideoExporter} from './camera/createPreviewVideoExporter';
 import {HtmlVideoPlayer} from './camera/HtmlVideoPlayer';
 import {createPreviewImageCropper} from './imageCropper.fake';
 import {createFakeNavigator} from './navigator.fake';
+import {shareOffscreenContext} from './shareOffscreenContext';
 
 export type PhoneSize = keyof typeof PHONE_METRICS;
 
 /** Returns the simulated phone: the fake services, and the settings of the phone itself. */
 export const createPreviewDevice = async () => {
+  shareOffscreenContext();
   const fakes = createCommonFakes(await loadBrowserStorage());
   const {fileStorage} = fakes;
   const toUri = createUriResolver(fileStorage);
@@ -27,6 +30,7 @@ export const createPreviewDevice = async () => {
     fileStorage: {...fileStorage, toUri},
     imageCropper: createPreviewImageCropper(toUri),
     navigator: createFakeNavigator(),
+    photoRenderer: createFakePhotoRenderer(fileStorage, 'gpu'),
     videoExporter: createPreviewVideoExporter(fileStorage),
     VideoPlayer: HtmlVideoPlayer,
     fontScale: createObservable(1),

@@ -19,7 +19,7 @@ const MOOD_NAMES = [
   'Cool Night',
 ];
 
-/** A small sensor, because the preview renders without a GPU. */
+/** A small sensor, because headless Chromium emulates its GPU. */
 const launchWithSensor = async (phone, jpeg) => {
   await phone.launchToCamera({isSubscriber: true});
   await phone.control(

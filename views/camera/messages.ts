@@ -24,7 +24,8 @@ export const messages = createMessages('camera', {
   magnified: 'Magnified',
 
   deniedTitle: 'Camera access is off',
-  deniedBody: 'Sixprime needs it to take photos and videos.',
+  deniedBody:
+    'Sixprime needs the camera to take your photos and record your videos.',
   allowCamera: 'Allow camera',
   noCameraTitle: 'No camera found',
   noCameraBody:
