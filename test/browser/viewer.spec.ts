@@ -160,5 +160,6 @@ test('among 10,000 items, a swipe down returns to the tile of the current item',
 
   await expect(getPager(phone)).toHaveCount(0);
   await expect(phone.getControl(name)).toBeInViewport();
-  expect(await getTiles(phone).count()).toBeLessThan(90);
+  // FlashList mounts extra rows while it jumps.
+  await expect.poll(() => getTiles(phone).count()).toBeLessThan(90);
 });

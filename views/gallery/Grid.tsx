@@ -21,6 +21,9 @@ interface Props {
 // Row keys change when an item is added, so they cannot anchor the scroll position.
 const SCROLL_ANCHORING = {disabled: true};
 
+// By default the pool keeps every row that a long jump has mounted.
+const MAX_POOLED_ROW_COUNT = 6;
+
 const renderRow = ({item}: {item: GalleryRow}) => <GridRow row={item} />;
 const getRowKey = (row: GalleryRow) => row.key;
 const getRowType = (row: GalleryRow) => row.type;
@@ -62,6 +65,7 @@ export const Grid = ({rows, header}: Props) => {
       getItemType={getRowType}
       ListHeaderComponent={header}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
+      maxItemsInRecyclePool={MAX_POOLED_ROW_COUNT}
       onLoad={() => setIsLaidOut(true)}
       indicatorStyle="white"
       contentContainerStyle={{paddingBottom: insets.bottom}}
