@@ -86,7 +86,7 @@ export const Sheet = ({
       <Animated.View
         role="dialog"
         aria-label={label}
-        aria-modal={backdrop !== 'none'}
+        accessibilityViewIsModal={backdrop !== 'none'}
         onAccessibilityEscape={onClose}
         entering={SlideInDown.duration(TRANSITION_MS)}
         exiting={SlideOutDown.duration(TRANSITION_MS)}

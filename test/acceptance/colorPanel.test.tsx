@@ -14,7 +14,7 @@ import {
   unlockByAd,
 } from '../support/cameraScreen';
 
-const getKnob = () => getControl('Intensity', 'slider');
+const getKnob = () => getControl('Intensity', 'adjustable');
 
 const launchWithMood = async name => {
   const app = await launchToCamera();
@@ -96,15 +96,15 @@ it('sets a tint with a screen reader', async () => {
   await press('Grade', 'tab');
 
   await performAccessibilityAction(
-    getControl('Shadows', 'slider'),
+    getControl('Shadows', 'adjustable'),
     'increment',
   );
   await performAccessibilityAction(
-    getControl('Shadows', 'slider'),
+    getControl('Shadows', 'adjustable'),
     'previousHue',
   );
 
-  expect(getControl('Shadows', 'slider')).toHaveAccessibilityValue({
+  expect(getControl('Shadows', 'adjustable')).toHaveAccessibilityValue({
     text: '330° · 10',
   });
 });
@@ -134,6 +134,6 @@ describe('for a free user', () => {
 
     await unlockByAd('Grade', 'tab');
 
-    expect(getControl('Highlights', 'slider')).toBeOnTheScreen();
+    expect(getControl('Highlights', 'adjustable')).toBeOnTheScreen();
   });
 });

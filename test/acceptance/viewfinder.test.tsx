@@ -175,7 +175,7 @@ describe('the exposure', () => {
     await advanceTime(5000);
 
     expect(getScreen().queryByTestId('focus-ring')).toBeNull();
-    expect(getControl('Exposure', 'slider')).toBeOnTheScreen();
+    expect(getControl('Exposure', 'adjustable')).toBeOnTheScreen();
   });
 
   it('goes with the ring while it is 0', async () => {
@@ -184,7 +184,7 @@ describe('the exposure', () => {
 
     await advanceTime(5000);
 
-    expect(getScreen().queryByRole('slider')).toBeNull();
+    expect(getScreen().queryByRole('adjustable')).toBeNull();
   });
 
   it.each([
@@ -203,7 +203,7 @@ describe('the exposure', () => {
     await performAccessibilityAction(getControl('Viewfinder'), 'activate');
 
     await performAccessibilityAction(
-      getControl('Exposure', 'slider'),
+      getControl('Exposure', 'adjustable'),
       'decrement',
     );
 

@@ -64,7 +64,7 @@ export const IntensityKnob = ({
     <GestureDetector gesture={pan}>
       <View
         accessible
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label={formatMessage(messages.intensity)}
         aria-valuemin={0}
         aria-valuemax={100}

@@ -106,7 +106,7 @@ export const TintWheel = ({range, size, color, liveColor, onCommit}: Props) => {
   return (
     <View
       accessible
-      role="slider"
+      accessibilityRole="adjustable"
       aria-label={formatMessage(messages[range])}
       aria-valuetext={formatMessage(messages.tintValue, {...tint})}
       accessibilityActions={[

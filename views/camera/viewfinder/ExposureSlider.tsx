@@ -45,7 +45,7 @@ export const ExposureSlider = ({exposure, origin}: Props) => {
   return (
     <View
       accessible
-      role="slider"
+      accessibilityRole="adjustable"
       aria-label={formatMessage(messages.exposure)}
       aria-valuetext={valueText}
       accessibilityActions={[
