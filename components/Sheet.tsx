@@ -79,7 +79,7 @@ export const Sheet = ({
         <Animated.View
           entering={FadeIn.duration(TRANSITION_MS)}
           exiting={FadeOut.duration(TRANSITION_MS)}
-          style={[fillParent, backdrop === 'dimmed' && styles.dimmed]}>
+          style={[fillParent, styles[backdrop]]}>
           <Pressable aria-hidden onPress={onClose} style={fillParent} />
         </Animated.View>
       )}
@@ -115,6 +115,8 @@ export const Sheet = ({
 };
 
 const styles = StyleSheet.create({
+  // On Android, gesture handlers receive touches through a fully transparent view.
+  clear: {backgroundColor: '#00000001'},
   dimmed: {backgroundColor: colors.scrim},
   anchor: {
     position: 'absolute',
