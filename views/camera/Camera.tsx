@@ -41,7 +41,8 @@ export const Camera = () => {
 
   return (
     <View style={styles.fill}>
-      <View aria-hidden={isSheetOpen} style={styles.fill}>
+      {/* If it were collapsable, a change of `aria-hidden` would re-attach the camera preview. */}
+      <View aria-hidden={isSheetOpen} collapsable={false} style={styles.fill}>
         <TopControls
           device={device}
           isRecording={shutter.isRecording}
