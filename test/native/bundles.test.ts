@@ -6,6 +6,8 @@ const CALLS_THAT_HERMES_LACKS = [
   /\b(Object\.groupBy|Map\.groupBy|Array\.fromAsync|Promise\.withResolvers)\(/,
   /\.(keys|values|entries)\(\)\.(map|filter|find|some|every|reduce|toArray|forEach)\(/,
   /\bIntl\.(Locale|ListFormat|RelativeTimeFormat|DisplayNames|Segmenter|DurationFormat)\(/,
+  // Number format options that iOS ignores.
+  /::[^}]*\b(sign-|compact-)|\b(signDisplay|compactDisplay):/,
   // react-intl's wrappers of missing Intl APIs.
   /\bformat(List|RelativeTime|DisplayName|NumberToParts|DateTimeRange)\(/,
 ];

@@ -19,7 +19,9 @@ export const messages = createMessages('camera', {
   viewfinder: 'Viewfinder',
   focusHint: 'Focuses and shows the exposure slider',
   exposure: 'Exposure',
-  exposureValue: '{exposureEv, number, ::.0 sign-except-zero}',
+  // Hermes on iOS ignores the sign options of a number skeleton.
+  exposureValue:
+    '{isPositive, select, true {+} other {}}{exposureEv, number, ::.0}',
   magnifyHint: 'Tap {focalMm} again to magnify',
   magnified: 'Magnified',
 

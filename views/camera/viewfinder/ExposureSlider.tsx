@@ -37,7 +37,10 @@ export const ExposureSlider = ({exposure, origin}: Props) => {
   const {formatMessage} = useIntl();
   const {liveEv, releasedEv, setEv} = exposure;
   const exposureEv = useMirroredValue(liveEv, releasedEv);
-  const valueText = formatMessage(messages.exposureValue, {exposureEv});
+  const valueText = formatMessage(messages.exposureValue, {
+    exposureEv,
+    isPositive: exposureEv > 0,
+  });
   const upperTrackStyle = useAnimatedStyle(() => ({
     height: (MAX_EXPOSURE_EV - liveEv.get()) * POINTS_PER_EV,
   }));
