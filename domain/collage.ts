@@ -8,7 +8,7 @@ import {
   type Size,
 } from './geometry';
 
-export interface CollagePhoto {
+interface CollagePhoto {
   /** Identifies the photo. */
   sourcePath: string;
   /** Upright pixels. */

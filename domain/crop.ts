@@ -8,9 +8,9 @@ import {
 } from './geometry';
 
 /** The long side divided by the short side. */
-export const CROP_RATIOS = {square: 1, standard: 4 / 3, wide: 16 / 9} as const;
+const CROP_RATIOS = {square: 1, standard: 4 / 3, wide: 16 / 9} as const;
 
-export type CropRatioId = keyof typeof CROP_RATIOS;
+type CropRatioId = keyof typeof CROP_RATIOS;
 
 export const CROP_RATIO_IDS = Object.keys(CROP_RATIOS) as CropRatioId[];
 

@@ -1,6 +1,6 @@
 import {selectItemPath} from '../../store/library/selectors';
 import {updateSettings} from '../../store/settings';
-import {press, runAndSettle, VIEW_LAYOUT} from './app';
+import {launchToCamera, press, runAndSettle, VIEW_LAYOUT} from './app';
 import {getControl, getLatestItem, performGesture} from './cameraScreen';
 import {createTestJpeg, readPixels} from './images';
 
@@ -31,6 +31,12 @@ export const openEditor = ({services}, item, initialTab = 'adjust') =>
   runAndSettle(() =>
     services.navigator.push('Editor', {itemId: item.id, initialTab}),
   );
+
+export const launchToEditor = async (initialTab = 'adjust') => {
+  const app = await launchToCamera();
+  await openEditor(app, await takePhoto(app), initialTab);
+  return app;
+};
 
 export const openCollage = ({services}, items) =>
   runAndSettle(() =>
