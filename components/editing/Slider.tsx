@@ -115,7 +115,7 @@ export const Slider = ({
       gesture={Gesture.Race(pan, Gesture.Exclusive(doubleTap, tap))}>
       <View
         accessible
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuemin={min}
         aria-valuemax={max}

@@ -59,4 +59,4 @@ export const dragAdjustment = (...offsets) =>
 
 export const doubleTapSlider = () => performGesture('slider-double-tap', {});
 
-export const getSlider = name => getControl(name, 'slider');
+export const getSlider = name => getControl(name, 'adjustable');

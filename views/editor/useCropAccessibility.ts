@@ -34,7 +34,7 @@ export const useCropAccessibility = (
   const intl = useIntl();
   return {
     accessible: true,
-    role: 'slider',
+    accessibilityRole: 'adjustable',
     'aria-label': intl.formatMessage(cropMessages.label),
     'aria-valuetext': formatDimensions(
       intl,
