@@ -98,30 +98,32 @@ for (const {name, tab, getStart} of [
   {name: 'Brightness', tab: 'adjust', getStart: getCenter},
   {name: 'Crop frame', tab: 'crop', getStart: frame => frame.boundingBox()},
 ]) {
-  test(`dragging "${name}" neither renders nor stores until release`, async ({
-    phone,
-  }) => {
-    const getCommitCount = await trackReactCommits(phone.page);
-    await launchToEditor(phone, tab);
-    const control = phone.getControl(name, 'slider');
-    const {x, y} = await getStart(control);
-    const touch = await startTouch(phone.page, {x, y});
-    const pixelsBefore = await captureElement(
-      phone,
-      phone.page.getByRole('main'),
-    );
-    const getWriteCount = await trackStorageWrites(phone);
-    const commitCount = await getCommitCount();
+  test(
+    `dragging "${name}" neither renders nor stores until release`,
+    {tag: '@drag'},
+    async ({phone}) => {
+      const getCommitCount = await trackReactCommits(phone.page);
+      await launchToEditor(phone, tab);
+      const control = phone.getControl(name, 'slider');
+      const {x, y} = await getStart(control);
+      const touch = await startTouch(phone.page, {x, y});
+      const pixelsBefore = await captureElement(
+        phone,
+        phone.page.getByRole('main'),
+      );
+      const getWriteCount = await trackStorageWrites(phone);
+      const commitCount = await getCommitCount();
 
-    await touch.moveTo({x: x + 120, y: y + 20});
+      await touch.moveTo({x: x + 120, y: y + 20});
 
-    const pixels = await captureElement(phone, phone.page.getByRole('main'));
-    expect(getMeanError(pixels, pixelsBefore)).toBeGreaterThan(5);
-    expect(await getCommitCount()).toBe(commitCount);
-    expect(await getWriteCount()).toBe(0);
-    await touch.release();
-    await expect.poll(getCommitCount).toBeGreaterThan(commitCount);
-  });
+      const pixels = await captureElement(phone, phone.page.getByRole('main'));
+      expect(getMeanError(pixels, pixelsBefore)).toBeGreaterThan(5);
+      expect(await getCommitCount()).toBe(commitCount);
+      expect(await getWriteCount()).toBe(0);
+      await touch.release();
+      await expect.poll(getCommitCount).toBeGreaterThan(commitCount);
+    },
+  );
 }
 
 test('the Collage saves what it shows after a swap and a crop', async ({

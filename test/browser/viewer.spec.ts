@@ -80,32 +80,34 @@ test('failure case 20: a pinch during a page swipe settles, and paging works aga
   expect(await getPictureBox(phone)).toMatchObject({x: 0, width: SCREEN_WIDTH});
 });
 
-test('a pinch zooms about the fingers, with no render or storage write', async ({
-  phone,
-}) => {
-  const getCommitCount = await trackReactCommits(phone.page);
-  await launchToSampleGallery(phone);
-  await openTile(phone, 0);
-  const focus = {x: 130, y: 300};
-  const expectedFractions = toFractions(focus, await getPictureBox(phone));
-  const commitCount = await readWhenStable(phone, getCommitCount);
-  const storedValues = await readStoredValues(phone);
+test(
+  'a pinch zooms about the fingers, with no render or storage write',
+  {tag: '@drag'},
+  async ({phone}) => {
+    const getCommitCount = await trackReactCommits(phone.page);
+    await launchToSampleGallery(phone);
+    await openTile(phone, 0);
+    const focus = {x: 130, y: 300};
+    const expectedFractions = toFractions(focus, await getPictureBox(phone));
+    const commitCount = await readWhenStable(phone, getCommitCount);
+    const storedValues = await readStoredValues(phone);
 
-  const touch = await startTouch(
-    phone.page,
-    {x: 100, y: 300},
-    {x: 160, y: 300},
-  );
-  await touch.moveTo({x: 20, y: 300}, {x: 240, y: 300});
+    const touch = await startTouch(
+      phone.page,
+      {x: 100, y: 300},
+      {x: 160, y: 300},
+    );
+    await touch.moveTo({x: 20, y: 300}, {x: 240, y: 300});
 
-  const box = await getPictureBox(phone);
-  expect(box.width).toBeGreaterThan(2 * SCREEN_WIDTH);
-  expect(toFractions(focus, box).x).toBeCloseTo(expectedFractions.x, 1);
-  expect(toFractions(focus, box).y).toBeCloseTo(expectedFractions.y, 1);
-  expect(commitCount).toBeGreaterThan(0);
-  expect(await getCommitCount()).toBe(commitCount);
-  expect(await readStoredValues(phone)).toEqual(storedValues);
-});
+    const box = await getPictureBox(phone);
+    expect(box.width).toBeGreaterThan(2 * SCREEN_WIDTH);
+    expect(toFractions(focus, box).x).toBeCloseTo(expectedFractions.x, 1);
+    expect(toFractions(focus, box).y).toBeCloseTo(expectedFractions.y, 1);
+    expect(commitCount).toBeGreaterThan(0);
+    expect(await getCommitCount()).toBe(commitCount);
+    expect(await readStoredValues(phone)).toEqual(storedValues);
+  },
+);
 
 test('the scrubber seeks the video, with no render within a second', async ({
   phone,
