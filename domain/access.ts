@@ -4,7 +4,7 @@ import {isAdvancedMood} from './moods';
 import type {CaptureSettings} from './renderParams';
 
 export const UNLOCK_DURATION_MS = 30 * 60 * 1000;
-export const ENTITLEMENT_GRACE_MS = 3 * 24 * 60 * 60 * 1000;
+const ENTITLEMENT_GRACE_MS = 3 * 24 * 60 * 60 * 1000;
 
 export const PLAN_IDS = ['monthly', 'sixMonth', 'yearly'] as const;
 

@@ -1,5 +1,5 @@
-export const GALLERY_OPENS_PER_INTERSTITIAL = 5;
-export const MIN_INTERSTITIAL_INTERVAL_MS = 3 * 60 * 1000;
+const GALLERY_OPENS_PER_INTERSTITIAL = 5;
+const MIN_INTERSTITIAL_INTERVAL_MS = 3 * 60 * 1000;
 
 interface InterstitialConditions {
   /** Includes the current open. */

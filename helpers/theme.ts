@@ -35,7 +35,7 @@ export const MIN_TARGET_SIZE = 44;
 export const TOP_BAR_HEIGHT = 56;
 export const TRANSITION_MS = 200;
 
-export const fonts = {
+const fonts = {
   display: 'Barlow-SemiBold',
   regular: 'Inter-Regular',
   strong: 'Inter-SemiBold',

@@ -16,7 +16,7 @@ import {startApp} from '../../app/startApp';
 import {createNavigator} from '../../native/navigator';
 import {createTestServices} from './services';
 
-export const LAUNCH_TIME = '2027-01-10T12:00:00Z';
+const LAUNCH_TIME = '2027-01-10T12:00:00Z';
 
 /** Jest has no layout engine, so every view that asks for its layout gets this one. */
 export const VIEW_LAYOUT = {x: 0, y: 0, width: 390, height: 520};
