@@ -1,4 +1,5 @@
-import {getMaxRecordingBytes} from './storageRules';
+import {getSourceImageUri} from './mediaFiles';
+import {getMaxRecordingBytes, getSourceImagesToEvict} from './storageRules';
 
 describe('getMaxRecordingBytes', () => {
   it('reserves the space that queued exports need', () => {
@@ -29,4 +30,13 @@ describe('getMaxRecordingBytes', () => {
       expect(maxBytes).toBe(expected);
     },
   );
+});
+
+it('evicts every expired source image, even when fewer would free enough space', () => {
+  const files = [1, 2].map(timeMs => ({
+    uri: getSourceImageUri(`item-${timeMs}`, timeMs),
+    sizeBytes: 5e6,
+  }));
+
+  expect(getSourceImagesToEvict(files, 249e6, 31 * 86_400_000)).toEqual(files);
 });
