@@ -1,6 +1,12 @@
-import {launchApp} from '../../test/support/mediaApp';
-import {createDevice, failCalls} from '../../test/support/mediaDevice';
+import {launchApp, waitUntilIdle} from '../../test/support/mediaApp';
+import {
+  createDevice,
+  failCalls,
+  suspendCalls,
+} from '../../test/support/mediaDevice';
 import {duplicateItems, setFavorite, shareItems} from './itemThunks';
+import {selectEditorSource} from './selectors';
+import {removeAllSourceImages} from './storageThunks';
 
 let device;
 let app;
@@ -69,6 +75,21 @@ describe('duplicateItems', () => {
 
     expect(duplicates).toMatchObject([{sourceId: second.id}]);
     expect(app.getToasts()).toEqual(['Couldn’t duplicate 1 item']);
+  });
+
+  it('opens its own file in the Editor if the source image is evicted during the copy', async () => {
+    const original = await app.takePhoto();
+    const resumeCopying = suspendCalls(device.fileStorage, 'copyFile');
+    const request = app.dispatch(duplicateItems([original.id]));
+    await waitUntilIdle();
+    await app.dispatch(removeAllSourceImages());
+
+    resumeCopying();
+    const [duplicate] = await request;
+
+    expect(app.select(selectEditorSource, duplicate.id).sourcePath).toBe(
+      app.getPath(duplicate),
+    );
   });
 
   it('is blocked below 200 MB', async () => {

@@ -54,6 +54,10 @@ const duplicateItem =
       return {width, height, durationMs, exposure};
     };
     const item = await dispatch(saveItem(newItem, {writeFile}));
+    if (!selectMediaItem(getState(), id)?.sourceImageUri) {
+      // The source image can be evicted, or deleted with the original, during the copy.
+      dispatch(updateItems({ids: [item.id], changes: {sourceImageUri: null}}));
+    }
     await dispatch(copyToDeviceGallery(item.id));
     return item;
   };
