@@ -18,7 +18,11 @@ export const UnlockCountdown = ({onDone}: {onDone(): void}) => {
       />
       <SheetActions>
         <Button label={formatMessage(messages.done)} onPress={onDone} />
-        <Button variant="secondary" label={formatMessage(messages.subscribe)} onPress={() => navigator.push('Paywall', {})} />
+        <Button
+          variant="secondary"
+          label={formatMessage(messages.subscribe)}
+          onPress={() => navigator.push('Paywall', {})}
+        />
       </SheetActions>
     </>
   );

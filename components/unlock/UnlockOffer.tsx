@@ -12,7 +12,9 @@ const formatTitle = ({formatMessage}: IntlShape, feature: AdvancedFeature) => {
     case 'focal':
       return formatMessage(messages.focalTitle, {focalMm: feature.focalMm});
     case 'mood':
-      return formatMessage(messages.moodTitle, {mood: formatMessage(moodMessages[feature.moodId])});
+      return formatMessage(messages.moodTitle, {
+        mood: formatMessage(moodMessages[feature.moodId]),
+      });
     default:
       return formatMessage(messages[`${feature.kind}Title`]);
   }
@@ -30,7 +32,11 @@ export const UnlockOffer = ({feature}: {feature: AdvancedFeature}) => {
       />
       <SheetActions>
         <WatchAdButton />
-        <Button variant="secondary" label={intl.formatMessage(messages.subscribe)} onPress={() => navigator.push('Paywall', {})} />
+        <Button
+          variant="secondary"
+          label={intl.formatMessage(messages.subscribe)}
+          onPress={() => navigator.push('Paywall', {})}
+        />
       </SheetActions>
     </>
   );

@@ -19,7 +19,9 @@ export const WatchAdButton = ({onUnlock}: {onUnlock?(): void}) => {
   const watchAd = async () => {
     setAdState('loading');
     abortController.current = new AbortController();
-    const isGranted = await dispatch(watchRewardedAd(abortController.current.signal));
+    const isGranted = await dispatch(
+      watchRewardedAd(abortController.current.signal),
+    );
     setAdState(isGranted ? 'idle' : 'failed');
     if (isGranted) {
       onUnlock?.();
@@ -28,8 +30,18 @@ export const WatchAdButton = ({onUnlock}: {onUnlock?(): void}) => {
 
   return (
     <>
-      {adState === 'failed' && <Banner icon="info-circle" text={formatMessage(messages.adUnavailable)} />}
-      <Button icon="play-circle" label={formatMessage(messages.watchAd)} isBusy={adState === 'loading'} onPress={watchAd} />
+      {adState === 'failed' && (
+        <Banner
+          icon="info-circle"
+          text={formatMessage(messages.adUnavailable)}
+        />
+      )}
+      <Button
+        icon="play-circle"
+        label={formatMessage(messages.watchAd)}
+        isBusy={adState === 'loading'}
+        onPress={watchAd}
+      />
     </>
   );
 };

@@ -6,6 +6,11 @@ import {useAppSelector} from '../../store/hooks';
 
 /** Returns the unlock's remaining time as "mm:ss". It renders the caller continuously. */
 export const useUnlockTimeLeft = (): string => {
-  const remainingMs = getUnlockRemainingMs(useAppSelector(selectUnlock), useNowMs());
-  return formatTimer(Math.min(UNLOCK_DURATION_MS, Math.ceil(remainingMs / 1000) * 1000));
+  const remainingMs = getUnlockRemainingMs(
+    useAppSelector(selectUnlock),
+    useNowMs(),
+  );
+  return formatTimer(
+    Math.min(UNLOCK_DURATION_MS, Math.ceil(remainingMs / 1000) * 1000),
+  );
 };
