@@ -70,6 +70,8 @@ export const EditingScreen = ({title, hasChanges, onSave, children}: Props) => {
       <View style={styles.content}>
         <View
           aria-hidden={isSaving}
+          // Otherwise a change of `aria-hidden` re-attaches the canvas.
+          collapsable={false}
           style={[
             styles.content,
             isSaving && styles.inert,
