@@ -44,12 +44,16 @@ export const createPreviewVideoExporter = (
     }
     const video = document.createElement('video');
     video.muted = true;
-    video.src = URL.createObjectURL(blob);
+    const url = URL.createObjectURL(blob);
+    video.src = url;
     try {
       await waitForFirstFrame(video);
       return await operation(video);
     } finally {
-      URL.revokeObjectURL(video.src);
+      // An element that is still loading would request the revoked URL.
+      video.removeAttribute('src');
+      video.load();
+      URL.revokeObjectURL(url);
     }
   };
 
