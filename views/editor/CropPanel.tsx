@@ -13,7 +13,7 @@ import {
 } from '../../domain/editDraft';
 import {getOutputSize} from '../../domain/renderParams';
 import {formatDimensions} from '../../helpers/format';
-import {MIN_TARGET_SIZE, spacing} from '../../helpers/theme';
+import {spacing} from '../../helpers/theme';
 import type {LiveState} from '../../helpers/useLiveState';
 import {messages, ratioMessages} from './messages';
 
@@ -41,28 +41,6 @@ export const CropPanel = ({
       <Text variant="numberSmall" color="textSecondary" style={styles.size}>
         {formatDimensions(intl, outputSize)}
       </Text>
-      <View role="radiogroup" style={styles.orientations}>
-        {cropRatio &&
-          cropRatio.id !== 'square' &&
-          ORIENTATIONS.map(orientation => {
-            const ratio = {
-              ...cropRatio,
-              isPortrait: orientation === 'portrait',
-            };
-            const isSelected = ratio.isPortrait === cropRatio.isPortrait;
-            return (
-              <IconButton
-                key={orientation}
-                role="radio"
-                aria-checked={isSelected}
-                icon={orientation}
-                label={intl.formatMessage(messages[orientation])}
-                color={isSelected ? 'accent' : 'textSecondary'}
-                onPress={() => selectRatio(ratio)}
-              />
-            );
-          })}
-      </View>
       <View style={styles.row}>
         <IconButton
           icon="rotateClockwise"
@@ -70,25 +48,28 @@ export const CropPanel = ({
           label={intl.formatMessage(messages.rotate)}
           onPress={() => setValue(rotateDraft(value))}
         />
-        <ScrollView
-          horizontal
-          role="radiogroup"
-          showsHorizontalScrollIndicator={false}
-          contentContainerStyle={styles.ratios}>
-          <Chip
-            label={intl.formatMessage(ratioMessages.free)}
-            isSelected={cropRatio === null}
-            onPress={() => selectRatio(null)}
-          />
-          {CROP_RATIO_IDS.map(id => (
-            <Chip
-              key={id}
-              label={intl.formatMessage(ratioMessages[id])}
-              isSelected={cropRatio?.id === id}
-              onPress={() => selectRatio({id, isPortrait})}
-            />
-          ))}
-        </ScrollView>
+        <View role="radiogroup" style={styles.orientations}>
+          {cropRatio &&
+            cropRatio.id !== 'square' &&
+            ORIENTATIONS.map(orientation => {
+              const ratio = {
+                ...cropRatio,
+                isPortrait: orientation === 'portrait',
+              };
+              const isSelected = ratio.isPortrait === cropRatio.isPortrait;
+              return (
+                <IconButton
+                  key={orientation}
+                  role="radio"
+                  aria-checked={isSelected}
+                  icon={orientation}
+                  label={intl.formatMessage(messages[orientation])}
+                  color={isSelected ? 'accent' : 'textSecondary'}
+                  onPress={() => selectRatio(ratio)}
+                />
+              );
+            })}
+        </View>
         <IconButton
           icon="undo"
           background="control"
@@ -96,22 +77,38 @@ export const CropPanel = ({
           onPress={() => setValue(resetCrop(value))}
         />
       </View>
+      <ScrollView
+        horizontal
+        role="radiogroup"
+        showsHorizontalScrollIndicator={false}
+        style={styles.ratioScroller}
+        contentContainerStyle={styles.ratios}>
+        <Chip
+          label={intl.formatMessage(ratioMessages.free)}
+          isSelected={cropRatio === null}
+          onPress={() => selectRatio(null)}
+        />
+        {CROP_RATIO_IDS.map(id => (
+          <Chip
+            key={id}
+            label={intl.formatMessage(ratioMessages[id])}
+            isSelected={cropRatio?.id === id}
+            onPress={() => selectRatio({id, isPortrait})}
+          />
+        ))}
+      </ScrollView>
     </>
   );
 };
 
 const styles = StyleSheet.create({
   size: {textAlign: 'center'},
-  orientations: {
-    height: MIN_TARGET_SIZE,
-    flexDirection: 'row',
-    justifyContent: 'center',
-  },
+  orientations: {flexDirection: 'row'},
   row: {
     flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
+    justifyContent: 'space-between',
     paddingHorizontal: spacing.screenMargin,
   },
-  ratios: {flexGrow: 1, justifyContent: 'center', gap: spacing.xs},
+  ratioScroller: {flexGrow: 0},
+  ratios: {flexGrow: 1, justifyContent: 'center', gap: spacing.sm},
 });
