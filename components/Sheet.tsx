@@ -96,7 +96,7 @@ export const Sheet = ({
           <Animated.View
             style={[
               styles.sheet,
-              {paddingBottom: Math.max(insets.bottom, spacing.lg)},
+              {paddingBottom: Math.max(insets.bottom, spacing.xl)},
               dragStyle,
             ]}>
             <Touchable
