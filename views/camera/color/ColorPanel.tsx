@@ -11,6 +11,7 @@ import {
   TONE_RANGES,
 } from '../../../domain/color';
 import {spacing} from '../../../helpers/theme';
+import {useIsShortScreen} from '../../../helpers/useIsShortScreen';
 import {useAppDispatch} from '../../../store/hooks';
 import {updateSettings} from '../../../store/settings';
 import {messages} from '../messages';
@@ -20,7 +21,6 @@ import {IntensityKnob} from './IntensityKnob';
 import {LiveMoodRow} from './LiveMoodRow';
 import {TintWheel} from './TintWheel';
 
-const SHORT_SCREEN_HEIGHT = 700;
 const KNOB_SIZES = {short: 104, regular: 132};
 const MOOD_ROW_HEIGHT = 80;
 const MAX_WHEEL_SIZE = 112;
@@ -34,9 +34,8 @@ interface Props {
 export const ColorPanel = ({look, liveColor, onLayout}: Props) => {
   const {formatMessage} = useIntl();
   const dispatch = useAppDispatch();
-  const {width, height} = useSafeAreaFrame();
-  const knobSize =
-    height < SHORT_SCREEN_HEIGHT ? KNOB_SIZES.short : KNOB_SIZES.regular;
+  const {width} = useSafeAreaFrame();
+  const knobSize = useIsShortScreen() ? KNOB_SIZES.short : KNOB_SIZES.regular;
   const wheelSize = Math.min(
     MAX_WHEEL_SIZE,
     Math.floor((width - 4 * spacing.lg) / TONE_RANGES.length),
