@@ -38,7 +38,7 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'flex-end',
-    paddingBottom: spacing.lg,
+    paddingBottom: spacing.sm,
     overflow: 'hidden',
   },
 });

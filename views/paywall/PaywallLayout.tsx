@@ -9,6 +9,7 @@ import {Text} from '../../components/Text';
 import {commonMessages} from '../../helpers/messages';
 import {useScreen} from '../../helpers/screen';
 import {spacing} from '../../helpers/theme';
+import {useIsShortScreen} from '../../helpers/useIsShortScreen';
 import {messages} from './messages';
 
 const BENEFITS = [
@@ -27,6 +28,7 @@ export const PaywallLayout = ({title, footer, children}: Props) => {
   const {formatMessage} = useIntl();
   const insets = useSafeAreaInsets();
   const {close} = useScreen();
+  const isShortScreen = useIsShortScreen();
   return (
     <>
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
@@ -34,7 +36,7 @@ export const PaywallLayout = ({title, footer, children}: Props) => {
           <LensComparison />
         </View>
         <View style={styles.body}>
-          <Text role="heading" variant="hero">
+          <Text role="heading" variant={isShortScreen ? 'title' : 'hero'}>
             {title}
           </Text>
           <View style={styles.benefits}>

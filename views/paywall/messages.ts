@@ -10,7 +10,7 @@ export const messages = createMessages('paywall', {
   billedMonthly: 'Billed every month',
   saving: 'Save {percent}%',
   subscribe: 'Subscribe',
-  renewal: 'Renews automatically. Cancel at any time.',
+  renewal: 'Renews automatically. Cancel any time.',
   restore: 'Restore',
   manage: 'Manage subscription',
   manageFailed: 'The store’s page could not be opened',
