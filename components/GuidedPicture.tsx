@@ -11,10 +11,12 @@ interface Props {
   assetId: number;
   /** The guide's side as a fraction (0–1) of the picture's. A change is animated. */
   guideFraction: number;
+  /** The height, at the top, that the guide stays clear of. */
+  topInset?: number;
 }
 
 /** An illustration that fills its parent: a bundled photo behind a frame guide. */
-export const GuidedPicture = ({assetId, guideFraction}: Props) => {
+export const GuidedPicture = ({assetId, guideFraction, topInset}: Props) => {
   const sizeStyle = useAnimatedStyle(() => {
     const side = withTiming(`${guideFraction * 100}%` as const, {
       duration: RESIZE_DURATION_MS,
@@ -22,7 +24,7 @@ export const GuidedPicture = ({assetId, guideFraction}: Props) => {
     return {width: side, height: side};
   });
   return (
-    <View style={styles.picture}>
+    <View style={[styles.picture, {paddingTop: topInset}]}>
       <Image source={assetId} style={fillParent} />
       <PictureFade />
       <Animated.View style={[styles.guide, sizeStyle]}>

@@ -11,7 +11,7 @@ import {TopBar} from '../../components/TopBar';
 import {formatFocalLength} from '../../helpers/format';
 import {useScreen} from '../../helpers/screen';
 import {useServices} from '../../helpers/services';
-import {colors, radii, spacing} from '../../helpers/theme';
+import {colors, radii, spacing, TOP_BAR_HEIGHT} from '../../helpers/theme';
 import type {ScreenParams} from '../../services/screens';
 import {messages} from './messages';
 import {useElapsedSeconds} from './useElapsedSeconds';
@@ -50,6 +50,7 @@ export const Promotion = ({kind, onClose}: ScreenParams['Promotion']) => {
         <GuidedPicture
           assetId={mountainImage}
           guideFraction={PICTURE_FOCAL_MM / focalMm}
+          topInset={insets.top + TOP_BAR_HEIGHT}
         />
         <TopBar
           left={
