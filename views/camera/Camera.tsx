@@ -2,6 +2,7 @@ import {useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {UnlockSheet} from '../../components/unlock/UnlockSheet';
 import {useScreen} from '../../helpers/screen';
+import {spacing} from '../../helpers/theme';
 import {useLayoutSize} from '../../helpers/useLayoutSize';
 import {useAppDispatch} from '../../store/hooks';
 import {refreshStorage} from '../../store/library/storageThunks';
@@ -25,6 +26,7 @@ export const Camera = () => {
   const shutter = useShutter(device);
   const controlsLayout = useLayoutSize();
   const sheetLayout = useLayoutSize();
+  const bannerLayout = useLayoutSize();
 
   useEffect(() => {
     if (isVisible) {
@@ -37,7 +39,7 @@ export const Camera = () => {
   const coveredHeight =
     isSheetOpen && sheetLayout.size && controlsLayout.size
       ? sheetLayout.size.height - controlsLayout.size.height
-      : 0;
+      : (bannerLayout.size?.height ?? 0);
 
   return (
     <View style={styles.fill}>
@@ -59,11 +61,13 @@ export const Camera = () => {
             />
           )}
           <CameraProblem state={device.state} onRetry={device.retry} />
-          <CameraBanner
-            isHidden={isSheetOpen || shutter.isRecording || device.hasProblem}
-            isVideoSilent={device.mode === 'video' && !device.hasAudio}
-            isLiveColorUnavailable={liveColor.isUnavailable}
-          />
+          <View onLayout={bannerLayout.onLayout} style={styles.banner}>
+            <CameraBanner
+              isHidden={isSheetOpen || shutter.isRecording || device.hasProblem}
+              isVideoSilent={device.mode === 'video' && !device.hasAudio}
+              isLiveColorUnavailable={liveColor.isUnavailable}
+            />
+          </View>
         </View>
         <BottomControls
           device={device}
@@ -93,4 +97,10 @@ export const Camera = () => {
 
 const styles = StyleSheet.create({
   fill: {flex: 1},
+  banner: {
+    position: 'absolute',
+    left: spacing.sm,
+    right: spacing.sm,
+    bottom: spacing.xs,
+  },
 });

@@ -1,11 +1,9 @@
 import {useState} from 'react';
 import {useIntl} from 'react-intl';
-import {StyleSheet, View} from 'react-native';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {IconButton} from '../../components/IconButton';
 import type {IconName} from '../../components/icons/Icon';
-import {spacing} from '../../helpers/theme';
 import type {PermissionName} from '../../services/permissions';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {
@@ -60,36 +58,23 @@ export const CameraBanner = ({
   }
   const {id, icon, permission} = warning;
   return (
-    <View style={styles.anchor}>
-      <Banner icon={icon} text={formatMessage(messages[`${id}Warning`])}>
-        {permission && (
-          <Button
-            isCompact
-            variant="link"
-            label={formatMessage(messages.allow)}
-            onPress={() =>
-              dispatch(requestPermissionOrOpenSettings(permission))
-            }
-          />
-        )}
-        {id !== 'storage' && (
-          <IconButton
-            icon="close"
-            color="textSecondary"
-            label={formatMessage(messages.dismiss)}
-            onPress={() => setDismissedIds([...dismissedIds, id])}
-          />
-        )}
-      </Banner>
-    </View>
+    <Banner icon={icon} text={formatMessage(messages[`${id}Warning`])}>
+      {permission && (
+        <Button
+          isCompact
+          variant="link"
+          label={formatMessage(messages.allow)}
+          onPress={() => dispatch(requestPermissionOrOpenSettings(permission))}
+        />
+      )}
+      {id !== 'storage' && (
+        <IconButton
+          icon="close"
+          color="textSecondary"
+          label={formatMessage(messages.dismiss)}
+          onPress={() => setDismissedIds([...dismissedIds, id])}
+        />
+      )}
+    </Banner>
   );
 };
-
-const styles = StyleSheet.create({
-  anchor: {
-    position: 'absolute',
-    left: spacing.sm,
-    right: spacing.sm,
-    bottom: spacing.xs,
-  },
-});

@@ -30,7 +30,7 @@ interface Props {
   look: Look;
   liveColor: LiveColor;
   blinkOpacity: SharedValue<number>;
-  /** The height, at the bottom, that a sheet covers. */
+  /** The height, at the bottom, that a sheet or a banner covers. */
   coveredHeight: number;
 }
 
@@ -52,12 +52,14 @@ const Frame = ({
   const magnification = look.isMagnified ? getMagnification(guideFraction) : 1;
   const visibleGuideFraction = guideFraction * magnification;
 
-  // The frame centers above any sheet, and shrinks to fit above the Colour panel.
+  // The frame centers above what covers it, and shrinks to fit unless it previews a locked length.
   // A transform, because a new layout would resize the camera's surface on every animation frame.
   const bottomInset = coveredHeight > 0 ? coveredHeight + spacing.sm : 0;
   const offsetY = useTimedValue(-bottomInset / 2);
   const scale = useTimedValue(
-    look.colorTab ? Math.min(1, (bounds.height - bottomInset) / height) : 1,
+    look.unlockFeature?.kind === 'focal'
+      ? 1
+      : Math.min(1, (bounds.height - bottomInset) / height),
   );
   const shrinkStyle = useAnimatedStyle(() => ({
     transform: [{translateY: offsetY.get()}, {scale: scale.get()}],
