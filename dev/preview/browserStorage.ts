@@ -1,4 +1,13 @@
-import {clear, createStore, del, entries, set, type UseStore} from 'idb-keyval';
+import {
+  clear,
+  createStore,
+  del,
+  entries,
+  get,
+  set,
+  type UseStore,
+} from 'idb-keyval';
+import type {KeyValueStore} from '../../services/keyValueStore';
 import type {FakeFileStorage, FileMap} from '../fileStorage.fake';
 import type {Observable} from '../observable';
 
@@ -24,6 +33,22 @@ const loadPersistentMap = async <Value>(database: UseStore) => {
 export const loadBrowserStorage = async () => ({
   files: (await loadPersistentMap(fileDatabase)) as FileMap,
   values: await loadPersistentMap<string>(valueDatabase),
+});
+
+// IndexedDB starts a read only after every earlier write has committed.
+const waitForWrites = (database: UseStore) => get('', database);
+
+const writeDurably = async (writeValue: () => Promise<void>) => {
+  await waitForWrites(fileDatabase);
+  await writeValue();
+  await waitForWrites(valueDatabase);
+};
+
+/** As on a phone, a write that has resolved survives a reload, and so do the files written before it. */
+export const createDurableStore = (store: KeyValueStore): KeyValueStore => ({
+  ...store,
+  setItem: (key, value) => writeDurably(() => store.setItem(key, value)),
+  removeItem: key => writeDurably(() => store.removeItem(key)),
 });
 
 export const clearBrowserStorage = async () => {

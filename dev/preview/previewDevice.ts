@@ -4,6 +4,7 @@ import {createCommonFakes} from '../fakeServices';
 import {createObservable} from '../observable';
 import {createFakePhotoRenderer} from '../photoRenderer.fake';
 import {
+  createDurableStore,
   createUriResolver,
   downloadFile,
   loadBrowserStorage,
@@ -29,6 +30,7 @@ export const createPreviewDevice = async () => {
     camera: await createPreviewCamera(fileStorage),
     fileStorage: {...fileStorage, toUri},
     imageCropper: createPreviewImageCropper(toUri),
+    keyValueStore: createDurableStore(fakes.keyValueStore),
     navigator: createFakeNavigator(),
     photoRenderer: createFakePhotoRenderer(fileStorage, 'gpu'),
     videoExporter: createPreviewVideoExporter(fileStorage),
