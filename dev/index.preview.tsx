@@ -6,6 +6,7 @@ import {createPromotionAds} from '../native/promotionAds';
 import {createFeedbackClient} from '../services/feedbackClient';
 import type {Services} from '../services/services';
 import {DeviceControls} from './preview/DeviceControls';
+import {enableMouseScrolling} from './preview/enableMouseScrolling';
 import {PhoneFrame} from './preview/PhoneFrame';
 import {createPreviewDevice} from './preview/previewDevice';
 import {createSampleGallery} from './preview/sampleGallery';
@@ -34,6 +35,7 @@ const startPreview = async () => {
       <DeviceControls device={device} sampleGallery={sampleGallery} />
     </>,
   );
+  enableMouseScrolling();
   document.addEventListener('keydown', event => {
     if (event.key === 'Escape') {
       device.navigator.pressBack();

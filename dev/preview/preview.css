@@ -56,6 +56,14 @@ body {
   visibility: hidden !important;
 }
 
+.phone .dragged {
+  scroll-snap-type: none;
+}
+
+.phone .dragged * {
+  pointer-events: none !important;
+}
+
 /* react-native-web ignores allowFontScaling. */
 [style*='antoutline'],
 [style*='antfill'] {

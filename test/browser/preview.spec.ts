@@ -1,5 +1,6 @@
 import {expect, test} from '../support/browser';
 import {getTiles} from '../support/sampleGallery';
+import {getCenter} from '../support/touch';
 
 test('a reload during a burst keeps the photos that were saved', async ({
   phone,
@@ -15,4 +16,25 @@ test('a reload during a burst keeps the photos that were saved', async ({
   await phone.press('Open gallery');
   await expect(getTiles(phone).first()).toBeVisible();
   await expect(phone.getControl(/Saving|Not saved/)).toHaveCount(0);
+});
+
+test.describe('in a laptop window', () => {
+  test.use({
+    isMobile: false,
+    hasTouch: false,
+    viewport: {width: 1366, height: 700},
+  });
+
+  test('a mouse drags the Welcome cards', async ({phone}) => {
+    const {mouse} = phone.page;
+    await phone.launch();
+    const {x, y} = await getCenter(phone.page.getByRole('main'));
+
+    await mouse.move(x + 150, y);
+    await mouse.down();
+    await mouse.move(x - 150, y, {steps: 10});
+    await mouse.up();
+
+    await expect(phone.getControl('Card 2 of 3', 'img')).toBeVisible();
+  });
 });
