@@ -128,6 +128,14 @@ aside input {
   min-width: 0;
 }
 
+/* Beside the controls, the phone stays in view while they scroll. */
+@media (min-width: 800px) and (min-height: 441px) {
+  .phone {
+    position: sticky;
+    top: 16px;
+  }
+}
+
 /* In a phone-sized window the app fills it, and the controls follow below. */
 @media (max-width: 440px), (max-height: 440px) {
   #root {

@@ -36,7 +36,11 @@ export const createPreviewDevice = async () => {
     videoExporter: createPreviewVideoExporter(fileStorage),
     VideoPlayer: HtmlVideoPlayer,
     fontScale: createObservable(1),
-    phoneSize: createObservable<PhoneSize>('390x844'),
+    phoneSize: createObservable<PhoneSize>(
+      innerHeight < PHONE_METRICS['390x844'].frame.height
+        ? '360x640'
+        : '390x844',
+    ),
     usesReleaseAds: createObservable(false),
   };
 

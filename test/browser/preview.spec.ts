@@ -37,4 +37,10 @@ test.describe('in a laptop window', () => {
 
     await expect(phone.getControl('Card 2 of 3', 'img')).toBeVisible();
   });
+
+  test('the whole phone is in view', async ({phone}) => {
+    await phone.page.goto('/');
+
+    await expect(phone.page.getByRole('main')).toBeInViewport({ratio: 1});
+  });
 });
