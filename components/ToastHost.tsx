@@ -26,14 +26,11 @@ export const ToastHost = () => {
 
   useEffect(() => {
     if (toastId === undefined) {
-      return undefined;
+      return;
     }
     AccessibilityInfo.announceForAccessibility(text);
-    const timer = setTimeout(
-      () => dispatch(dismissToast(toastId)),
-      TOAST_DURATION_MS,
-    );
-    return () => clearTimeout(timer);
+    // Not cleared on unmount, or each change of screen would restart the toast's duration.
+    setTimeout(() => dispatch(dismissToast(toastId)), TOAST_DURATION_MS);
   }, [dispatch, toastId, text]);
 
   return toast ? (
