@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {ActionButton} from '../../components/media/ActionButton';
 import {mediaMessages} from '../../components/media/messages';
+import {useShareItems} from '../../components/media/useShareItems';
 import {
   type BatchError,
   getCollageError,
@@ -13,7 +14,7 @@ import {useServices} from '../../helpers/services';
 import {spacing} from '../../helpers/theme';
 import {endSelection, selectSelectedItems} from '../../store/gallery';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
-import {setFavorite, shareItems} from '../../store/library/itemThunks';
+import {setFavorite} from '../../store/library/itemThunks';
 import {selectMountedCardId} from '../../store/storage';
 import {showToast} from '../../store/toasts';
 import {batchErrorMessages, messages} from './messages';
@@ -23,6 +24,7 @@ export const BatchBar = ({onDelete}: {onDelete(items: MediaItem[]): void}) => {
   const {navigator} = useServices();
   const insets = useSafeAreaInsets();
   const dispatch = useAppDispatch();
+  const shareItems = useShareItems();
   const items = useAppSelector(selectSelectedItems);
   const mountedCardId = useAppSelector(selectMountedCardId);
   const itemIds = items.map(item => item.id);
@@ -53,7 +55,7 @@ export const BatchBar = ({onDelete}: {onDelete(items: MediaItem[]): void}) => {
       <ActionButton
         icon="share-alt"
         label={formatMessage(mediaMessages.share)}
-        {...createActionProps(() => dispatch(shareItems(itemIds)))}
+        {...createActionProps(() => shareItems(itemIds))}
       />
       <ActionButton
         icon="heart"

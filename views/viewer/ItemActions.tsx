@@ -3,17 +3,14 @@ import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {ActionButton} from '../../components/media/ActionButton';
 import {mediaMessages} from '../../components/media/messages';
+import {useShareItems} from '../../components/media/useShareItems';
 import type {MediaItem} from '../../domain/media';
 import {useServices} from '../../helpers/services';
 import {spacing} from '../../helpers/theme';
 import type {EditorTab} from '../../services/screens';
 import {revealItem} from '../../store/gallery';
 import {useAppDispatch} from '../../store/hooks';
-import {
-  duplicateItems,
-  setFavorite,
-  shareItems,
-} from '../../store/library/itemThunks';
+import {duplicateItems, setFavorite} from '../../store/library/itemThunks';
 import {showToast} from '../../store/toasts';
 import {messages} from './messages';
 
@@ -27,6 +24,7 @@ export const ItemActions = ({item, isReadable, onDelete}: Props) => {
   const {formatMessage} = useIntl();
   const {navigator} = useServices();
   const dispatch = useAppDispatch();
+  const shareItems = useShareItems();
   const [isDuplicating, setIsDuplicating] = useState(false);
   const isEditable = isReadable && item.type === 'photo';
 
@@ -48,7 +46,7 @@ export const ItemActions = ({item, isReadable, onDelete}: Props) => {
         icon="share-alt"
         label={formatMessage(mediaMessages.share)}
         disabled={!isReadable}
-        onPress={() => dispatch(shareItems([item.id]))}
+        onPress={() => shareItems([item.id])}
       />
       <ActionButton
         icon="heart"
