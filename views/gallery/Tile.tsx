@@ -69,7 +69,7 @@ export const Tile = memo(({item}: {item: MediaItem}) => {
             </Text>
           </View>
         )}
-        {!isSelected && <TileBadges item={item} />}
+        <TileBadges item={item} isCompact={isSelected} />
       </View>
       {isSelecting && (
         <View style={[styles.mark, isSelected && styles.selectedMark]}>

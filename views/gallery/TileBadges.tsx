@@ -10,16 +10,24 @@ import {colors, fillParent, spacing} from '../../helpers/theme';
 
 const FADE_COLORS = [colors.transparent, colors.overlay];
 
+interface Props {
+  item: MediaItem;
+  /** Omits the focal length. */
+  isCompact: boolean;
+}
+
 /** The focal length, favorite mark and video duration, along the bottom of a tile. */
-export const TileBadges = ({item}: {item: MediaItem}) => {
+export const TileBadges = ({item, isCompact}: Props) => {
   const intl = useIntl();
   const {Gradient} = useServices();
   return (
     <View style={styles.badges}>
       <Gradient colors={FADE_COLORS} style={fillParent} />
-      <Text variant="numberSmall" numberOfLines={1} style={styles.lens}>
-        {formatLens(intl, item.focalMm)}
-      </Text>
+      {!isCompact && (
+        <Text variant="numberSmall" numberOfLines={1} style={styles.lens}>
+          {formatLens(intl, item.focalMm)}
+        </Text>
+      )}
       {item.favorite && <Icon name="heart" size={13} isFilled />}
       {item.durationMs !== null && (
         <>
@@ -37,6 +45,7 @@ const styles = StyleSheet.create({
     top: 'auto',
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     gap: 3,
     paddingTop: spacing.xl,
     paddingBottom: 6,
