@@ -3,6 +3,7 @@ import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {Text} from '../../components/Text';
 import {fillParent, spacing} from '../../helpers/theme';
+import {useIsShortScreen} from '../../helpers/useIsShortScreen';
 import {messages} from './messages';
 
 interface Props extends PropsWithChildren {
@@ -14,6 +15,7 @@ interface Props extends PropsWithChildren {
 /** `children` fill the space above the text. */
 export const WelcomeCard = ({width, title, body, children}: Props) => {
   const {formatMessage} = useIntl();
+  const isShortScreen = useIsShortScreen();
   return (
     <View style={[styles.card, {width}]}>
       <View aria-hidden style={styles.picture}>
@@ -23,7 +25,7 @@ export const WelcomeCard = ({width, title, body, children}: Props) => {
         <Text variant="overline" color="accent">
           {formatMessage(messages.brand)}
         </Text>
-        <Text role="heading" variant="hero">
+        <Text role="heading" variant={isShortScreen ? 'title' : 'hero'}>
           {title}
         </Text>
         <Text color="textSecondary">{body}</Text>

@@ -4,7 +4,7 @@ export const messages = createMessages('welcome', {
   brand: 'Sixprime',
   focalTitle: 'Six classic lenses.\nOne camera.',
   focalBody:
-    'From a wide 24 mm to a tight 135 mm. See the frame before you take it.',
+    'From a wide 24\u00A0mm to a tight 135\u00A0mm. See the frame before you take it.',
   colorTitle: 'Pick a mood.\nDial it in.',
   colorBody:
     'Six colour moods, live in the viewfinder. What you see is what is saved.',
