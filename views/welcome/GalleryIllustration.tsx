@@ -37,8 +37,8 @@ export const GalleryIllustration = () => {
               {rowIndex < tiles.length - 1 && (
                 <>
                   <Gradient
-                    colors={[colors.transparent, colors.scrim]}
-                    locations={[0.7, 1]}
+                    colors={[colors.transparent, colors.overlay]}
+                    locations={[0.4, 1]}
                     style={fillParent}
                   />
                   <Text variant="numberSmall">

@@ -82,5 +82,5 @@ export const MoodIllustration = () => {
 
 const styles = StyleSheet.create({
   strips: {flex: 1, flexDirection: 'row', alignItems: 'flex-end'},
-  label: {flex: 1, marginBottom: 56, textAlign: 'center'},
+  label: {flex: 1, marginBottom: spacing.xl, textAlign: 'center'},
 });
