@@ -16,8 +16,7 @@ export const messages = createMessages('paywall', {
   manageFailed: 'The store’s page could not be opened',
   done: 'Done',
   unavailableTitle: 'Subscriptions aren’t available',
-  unavailableBody:
-    'The store can’t take purchases right now. An ad unlocks everything for 30 minutes.',
+  unavailableBody: 'For now, an ad unlocks everything for 30 minutes.',
   unreachableTitle: 'Couldn’t reach the store',
   unreachableBody: 'Check your connection and try again.',
   pending:
