@@ -1,6 +1,5 @@
 import {
   act,
-  fireEvent,
   render,
   screen,
   userEvent,
@@ -14,14 +13,11 @@ import {
 } from 'react-native-navigation/Mock';
 import {startApp} from '../../app/startApp';
 import {createNavigator} from '../../native/navigator';
+import {emitLayouts} from './layout';
 import {createTestServices} from './services';
 
 const LAUNCH_TIME = '2027-01-10T12:00:00Z';
 
-/** Jest has no layout engine, so every view that asks for its layout gets this one. */
-export const VIEW_LAYOUT = {x: 0, y: 0, width: 390, height: 520};
-
-const measuredViews = new WeakSet();
 let backListeners = [];
 
 beforeEach(() => {
@@ -43,20 +39,6 @@ afterEach(() => {
   jest.clearAllTimers();
   jest.useRealTimers();
 });
-
-const emitLayouts = () => {
-  const views = screen.root.findAll(
-    node =>
-      typeof node.type === 'string' &&
-      node.props.onLayout &&
-      !measuredViews.has(node),
-  );
-  views.forEach(view => {
-    measuredViews.add(view);
-    fireEvent(view, 'layout', {nativeEvent: {layout: VIEW_LAYOUT}});
-  });
-  return views.length;
-};
 
 /** Runs the timers and promises due within `durationMs`, and lays out new views. */
 export const advanceTime = async (durationMs = 50) => {
