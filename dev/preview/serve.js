@@ -1,3 +1,4 @@
+const http = require('node:http');
 const path = require('node:path');
 const Metro = require('metro');
 const serveStatic = require('serve-static');
@@ -40,7 +41,12 @@ const startPreview = async () => {
       ],
     },
   );
-  console.log(`Sixprime preview: http://${HOST}:${httpServer.address().port}`);
+  const url = `http://${HOST}:${httpServer.address().port}`;
+  console.log(`Sixprime preview: ${url}`);
+  // The first build takes about a minute, so it starts before the page is opened.
+  http.get(`${url}/dev/index.preview.bundle?platform=web&dev=true`, response =>
+    response.resume(),
+  );
 };
 
 startPreview();
