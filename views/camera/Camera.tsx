@@ -2,7 +2,6 @@ import {useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {UnlockSheet} from '../../components/unlock/UnlockSheet';
 import {useScreen} from '../../helpers/screen';
-import {spacing} from '../../helpers/theme';
 import {useLayoutSize} from '../../helpers/useLayoutSize';
 import {useAppDispatch} from '../../store/hooks';
 import {refreshStorage} from '../../store/library/storageThunks';
@@ -38,8 +37,10 @@ export const Camera = () => {
   const isSheetOpen = colorTab !== null || unlockFeature !== null;
   const coveredHeight =
     isSheetOpen && sheetLayout.size && controlsLayout.size
-      ? sheetLayout.size.height - controlsLayout.size.height
-      : (bannerLayout.size?.height ?? 0);
+      ? sheetLayout.size.height -
+        controlsLayout.size.height -
+        (bannerLayout.size?.height ?? 0)
+      : 0;
 
   return (
     <View style={styles.fill}>
@@ -51,23 +52,25 @@ export const Camera = () => {
           onUnlockPress={() => look.setUnlockFeature({kind: 'all'})}
         />
         <View style={styles.fill}>
-          {device.hasPermission && (
-            <Viewfinder
-              device={device}
-              look={look}
-              liveColor={liveColor}
-              blinkOpacity={shutter.blinkOpacity}
-              coveredHeight={coveredHeight}
-            />
-          )}
-          <CameraProblem state={device.state} onRetry={device.retry} />
-          <View onLayout={bannerLayout.onLayout} style={styles.banner}>
+          <View style={styles.fill}>
+            {device.hasPermission && (
+              <Viewfinder
+                device={device}
+                look={look}
+                liveColor={liveColor}
+                blinkOpacity={shutter.blinkOpacity}
+                coveredHeight={coveredHeight}
+              />
+            )}
+          </View>
+          <View onLayout={bannerLayout.onLayout}>
             <CameraBanner
               isHidden={isSheetOpen || shutter.isRecording || device.hasProblem}
               isVideoSilent={device.mode === 'video' && !device.hasAudio}
               isLiveColorUnavailable={liveColor.isUnavailable}
             />
           </View>
+          <CameraProblem state={device.state} onRetry={device.retry} />
         </View>
         <BottomControls
           device={device}
@@ -97,10 +100,4 @@ export const Camera = () => {
 
 const styles = StyleSheet.create({
   fill: {flex: 1},
-  banner: {
-    position: 'absolute',
-    left: spacing.sm,
-    right: spacing.sm,
-    bottom: spacing.xs,
-  },
 });

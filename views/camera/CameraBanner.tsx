@@ -1,9 +1,11 @@
 import {useState} from 'react';
 import {useIntl} from 'react-intl';
+import {StyleSheet, View} from 'react-native';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {IconButton} from '../../components/IconButton';
 import type {IconName} from '../../components/icons/Icon';
+import {spacing} from '../../helpers/theme';
 import type {PermissionName} from '../../services/permissions';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {
@@ -29,6 +31,7 @@ const WARNINGS: Warning[] = [
 ];
 
 interface Props {
+  /** The banner keeps its space, so that the viewfinder holds still. */
   isHidden: boolean;
   isVideoSilent: boolean;
   isLiveColorUnavailable: boolean;
@@ -53,28 +56,39 @@ export const CameraBanner = ({
   const warning = WARNINGS.find(
     ({id}) => isActiveById[id] && !dismissedIds.includes(id),
   );
-  if (isHidden || !warning) {
+  if (!warning) {
     return null;
   }
   const {id, icon, permission} = warning;
   return (
-    <Banner icon={icon} text={formatMessage(messages[`${id}Warning`])}>
-      {permission && (
-        <Button
-          isCompact
-          variant="link"
-          label={formatMessage(messages.allow)}
-          onPress={() => dispatch(requestPermissionOrOpenSettings(permission))}
-        />
-      )}
-      {id !== 'storage' && (
-        <IconButton
-          icon="close"
-          color="textSecondary"
-          label={formatMessage(messages.dismiss)}
-          onPress={() => setDismissedIds([...dismissedIds, id])}
-        />
-      )}
-    </Banner>
+    <View
+      aria-hidden={isHidden}
+      style={[styles.anchor, isHidden && styles.hidden]}>
+      <Banner icon={icon} text={formatMessage(messages[`${id}Warning`])}>
+        {permission && (
+          <Button
+            isCompact
+            variant="link"
+            label={formatMessage(messages.allow)}
+            onPress={() =>
+              dispatch(requestPermissionOrOpenSettings(permission))
+            }
+          />
+        )}
+        {id !== 'storage' && (
+          <IconButton
+            icon="close"
+            color="textSecondary"
+            label={formatMessage(messages.dismiss)}
+            onPress={() => setDismissedIds([...dismissedIds, id])}
+          />
+        )}
+      </Banner>
+    </View>
   );
 };
+
+const styles = StyleSheet.create({
+  anchor: {marginHorizontal: spacing.sm, marginVertical: spacing.xs},
+  hidden: {opacity: 0, pointerEvents: 'none'},
+});

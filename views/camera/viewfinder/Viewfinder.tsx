@@ -30,7 +30,7 @@ interface Props {
   look: Look;
   liveColor: LiveColor;
   blinkOpacity: SharedValue<number>;
-  /** The height, at the bottom, that a sheet or a banner covers. */
+  /** The height, at the bottom, that a sheet covers. */
   coveredHeight: number;
 }
 
@@ -52,14 +52,12 @@ const Frame = ({
   const magnification = look.isMagnified ? getMagnification(guideFraction) : 1;
   const visibleGuideFraction = guideFraction * magnification;
 
-  // The frame centers above what covers it, and shrinks to fit unless it previews a locked length.
+  // The frame centers above any sheet, and shrinks to fit above the Colour panel.
   // A transform, because a new layout would resize the camera's surface on every animation frame.
   const bottomInset = coveredHeight > 0 ? coveredHeight + spacing.sm : 0;
   const offsetY = useTimedValue(-bottomInset / 2);
   const scale = useTimedValue(
-    look.unlockFeature?.kind === 'focal'
-      ? 1
-      : Math.min(1, (bounds.height - bottomInset) / height),
+    look.colorTab ? Math.min(1, (bounds.height - bottomInset) / height) : 1,
   );
   const shrinkStyle = useAnimatedStyle(() => ({
     transform: [{translateY: offsetY.get()}, {scale: scale.get()}],
