@@ -56,6 +56,11 @@ body {
   visibility: hidden !important;
 }
 
+/* As on a phone, a fling turns one page. */
+.phone * {
+  scroll-snap-stop: always;
+}
+
 .phone .dragged {
   scroll-snap-type: none;
 }
