@@ -105,8 +105,9 @@ const styles = StyleSheet.create({
   anchor: {
     position: 'absolute',
     top: 0,
-    left: 0,
-    right: 0,
+    // With large text, the label is wider than a narrow video frame.
+    left: -spacing.xxl,
+    right: -spacing.xxl,
     alignItems: 'center',
     gap: spacing.xs,
     pointerEvents: 'none',

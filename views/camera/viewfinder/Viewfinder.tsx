@@ -65,17 +65,29 @@ const Frame = ({
   const blinkStyle = useAnimatedStyle(() => ({opacity: blinkOpacity.get()}));
 
   return (
-    <Animated.View
-      testID="viewfinder"
-      style={[styles.frame, size, shrinkStyle]}>
-      <LivePicture
-        device={device}
-        focalMm={look.captureFocalMm}
-        liveColor={liveColor}
-        size={size}
-        magnification={magnification}
-      />
-      <Guide sizeFraction={visibleGuideFraction} />
+    <Animated.View testID="viewfinder" style={[size, shrinkStyle]}>
+      <View style={styles.frame}>
+        <LivePicture
+          device={device}
+          focalMm={look.captureFocalMm}
+          liveColor={liveColor}
+          size={size}
+          magnification={magnification}
+        />
+        <Guide sizeFraction={visibleGuideFraction} />
+        {lens ? (
+          <FocusLayer
+            // A new key resets the focus point and the exposure.
+            key={`${device.position}-${device.retryCount}`}
+            controlsRef={device.controlsRef}
+            size={size}
+            magnification={magnification}
+          />
+        ) : (
+          <Spinner />
+        )}
+        <Animated.View style={[styles.blink, blinkStyle]} />
+      </View>
       {lens && look.colorTab === null && (
         <GuideLabel
           lens={lens}
@@ -87,18 +99,6 @@ const Frame = ({
           frameHeight={height}
         />
       )}
-      {lens ? (
-        <FocusLayer
-          // A new key resets the focus point and the exposure.
-          key={`${device.position}-${device.retryCount}`}
-          controlsRef={device.controlsRef}
-          size={size}
-          magnification={magnification}
-        />
-      ) : (
-        <Spinner />
-      )}
-      <Animated.View style={[styles.blink, blinkStyle]} />
     </Animated.View>
   );
 };
@@ -118,6 +118,11 @@ export const Viewfinder = (props: Props) => {
 
 const styles = StyleSheet.create({
   bounds: {...fillParent, ...centerContent, overflow: 'hidden'},
-  frame: {...centerContent, overflow: 'hidden', backgroundColor: colors.sheet},
+  frame: {
+    ...fillParent,
+    ...centerContent,
+    overflow: 'hidden',
+    backgroundColor: colors.sheet,
+  },
   blink: {...fillParent, backgroundColor: colors.chrome, pointerEvents: 'none'},
 });
