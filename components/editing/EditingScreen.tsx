@@ -14,6 +14,7 @@ import {
 import {revealItem} from '../../store/gallery';
 import {useAppDispatch} from '../../store/hooks';
 import {ConfirmSheet} from '../ConfirmSheet';
+import {ScreenContent} from '../ScreenContent';
 import {Text} from '../Text';
 import {EditingBar} from './EditingBar';
 import {messages} from './messages';
@@ -61,32 +62,34 @@ export const EditingScreen = ({title, hasChanges, onSave, children}: Props) => {
 
   return (
     <>
-      <EditingBar
-        title={title}
-        isSaving={isSaving}
-        onCancel={requestClose}
-        onSave={saveAndClose}
-      />
-      <View style={styles.content}>
-        <View
-          aria-hidden={isSaving}
-          // Otherwise a change of `aria-hidden` re-attaches the canvas.
-          collapsable={false}
-          style={[
-            styles.content,
-            isSaving && styles.inert,
-            {paddingBottom: Math.max(insets.bottom, spacing.sm)},
-          ]}>
-          {children}
-        </View>
-        {isSaving && (
-          <View style={styles.savingScrim}>
-            <View role="alert" style={styles.savingLabel}>
-              <Text variant="label">{formatMessage(messages.saving)}</Text>
-            </View>
+      <ScreenContent isCovered={phase === 'confirming'}>
+        <EditingBar
+          title={title}
+          isSaving={isSaving}
+          onCancel={requestClose}
+          onSave={saveAndClose}
+        />
+        <View style={styles.content}>
+          <View
+            aria-hidden={isSaving}
+            // Otherwise a change of `aria-hidden` re-attaches the canvas.
+            collapsable={false}
+            style={[
+              styles.content,
+              isSaving && styles.inert,
+              {paddingBottom: Math.max(insets.bottom, spacing.sm)},
+            ]}>
+            {children}
           </View>
-        )}
-      </View>
+          {isSaving && (
+            <View style={styles.savingScrim}>
+              <View role="alert" style={styles.savingLabel}>
+                <Text variant="label">{formatMessage(messages.saving)}</Text>
+              </View>
+            </View>
+          )}
+        </View>
+      </ScreenContent>
       {phase === 'confirming' && (
         <ConfirmSheet
           title={formatMessage(messages.discardTitle)}

@@ -1,8 +1,9 @@
 import {selectItemPath} from '../../store/library/selectors';
 import {updateSettings} from '../../store/settings';
-import {launchToCamera, press, runAndSettle, VIEW_LAYOUT} from './app';
+import {launchToCamera, press, runAndSettle} from './app';
 import {getControl, getLatestItem, performGesture} from './cameraScreen';
 import {createTestJpeg, readPixels} from './images';
+import {VIEW_LAYOUT} from './layout';
 
 /** The sliders of the Adjust tab span 200 units. */
 const POINTS_PER_UNIT = VIEW_LAYOUT.width / 200;

@@ -1,5 +1,6 @@
 import {useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {ScreenContent} from '../../components/ScreenContent';
 import {UnlockSheet} from '../../components/unlock/UnlockSheet';
 import {useScreen} from '../../helpers/screen';
 import {useLayoutSize} from '../../helpers/useLayoutSize';
@@ -43,9 +44,8 @@ export const Camera = () => {
       : 0;
 
   return (
-    <View style={styles.fill}>
-      {/* If it were collapsable, a change of `aria-hidden` would re-attach the camera preview. */}
-      <View aria-hidden={isSheetOpen} collapsable={false} style={styles.fill}>
+    <>
+      <ScreenContent isCovered={isSheetOpen}>
         <TopControls
           device={device}
           isRecording={shutter.isRecording}
@@ -78,7 +78,7 @@ export const Camera = () => {
           shutter={shutter}
           onLayout={controlsLayout.onLayout}
         />
-      </View>
+      </ScreenContent>
       {colorTab && !unlockFeature && (
         <ColorPanel
           look={look}
@@ -94,7 +94,7 @@ export const Camera = () => {
           onLayout={sheetLayout.onLayout}
         />
       )}
-    </View>
+    </>
   );
 };
 

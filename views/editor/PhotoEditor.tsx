@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {EditingScreen} from '../../components/editing/EditingScreen';
+import {ScreenContent} from '../../components/ScreenContent';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {UnlockSheet} from '../../components/unlock/UnlockSheet';
 import {
@@ -43,40 +44,42 @@ export const PhotoEditor = ({source, preview, initialTab}: Props) => {
 
   return (
     <>
-      <EditingScreen
-        title={formatMessage(messages.title)}
-        hasChanges={hasEditChanges(initialParams, draft.value.params)}
-        onSave={() => dispatch(saveEdit(source, draft.value.params))}>
-        <PhotoStage
-          image={preview.image}
-          initialParams={initialParams}
-          draft={draft}
-          isCropping={tab === 'crop'}
-        />
-        <View style={styles.panel}>
-          {tab === 'adjust' && <AdjustPanel draft={draft} />}
-          {tab === 'crop' && <CropPanel draft={draft} />}
-          {tab === 'lens' &&
-            (source.hasSourceImage ? (
-              <LensPanel
-                image={preview.image}
-                initialParams={initialParams}
-                draft={draft}
-                onSelectLocked={setLockedChoice}
-              />
-            ) : (
-              <LensUnavailable item={source.item} />
-            ))}
-        </View>
-        <SegmentedControl<EditorTab>
-          segments={TABS.map(value => ({
-            value,
-            label: formatMessage(messages[value]),
-          }))}
-          selectedValue={tab}
-          onSelect={setTab}
-        />
-      </EditingScreen>
+      <ScreenContent isCovered={lockedChoice !== null}>
+        <EditingScreen
+          title={formatMessage(messages.title)}
+          hasChanges={hasEditChanges(initialParams, draft.value.params)}
+          onSave={() => dispatch(saveEdit(source, draft.value.params))}>
+          <PhotoStage
+            image={preview.image}
+            initialParams={initialParams}
+            draft={draft}
+            isCropping={tab === 'crop'}
+          />
+          <View style={styles.panel}>
+            {tab === 'adjust' && <AdjustPanel draft={draft} />}
+            {tab === 'crop' && <CropPanel draft={draft} />}
+            {tab === 'lens' &&
+              (source.hasSourceImage ? (
+                <LensPanel
+                  image={preview.image}
+                  initialParams={initialParams}
+                  draft={draft}
+                  onSelectLocked={setLockedChoice}
+                />
+              ) : (
+                <LensUnavailable item={source.item} />
+              ))}
+          </View>
+          <SegmentedControl<EditorTab>
+            segments={TABS.map(value => ({
+              value,
+              label: formatMessage(messages[value]),
+            }))}
+            selectedValue={tab}
+            onSelect={setTab}
+          />
+        </EditingScreen>
+      </ScreenContent>
       {lockedChoice && (
         <UnlockSheet
           feature={lockedChoice}

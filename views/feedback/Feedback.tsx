@@ -5,6 +5,7 @@ import {Button} from '../../components/Button';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {FormSection} from '../../components/forms/FormSection';
 import {TextArea} from '../../components/forms/TextArea';
+import {ScreenContent} from '../../components/ScreenContent';
 import {ScrollScreen} from '../../components/ScrollScreen';
 import {countCharacters, MAX_FEEDBACK_LENGTH} from '../../domain/feedback';
 import {spacing} from '../../helpers/theme';
@@ -48,52 +49,54 @@ export const Feedback = () => {
 
   return (
     <>
-      <ScrollScreen
-        title={formatMessage(messages.title)}
-        action={
-          <Button
-            isCompact
-            label={formatMessage(messages.send)}
-            isBusy={isSubmitting}
-            onPress={submitForm}
-            style={styles.sendButton}
+      <ScreenContent isCovered={draftIdToDelete !== null}>
+        <ScrollScreen
+          title={formatMessage(messages.title)}
+          action={
+            <Button
+              isCompact
+              label={formatMessage(messages.send)}
+              isBusy={isSubmitting}
+              onPress={submitForm}
+              style={styles.sendButton}
+            />
+          }>
+          <CategoryField
+            value={values.category}
+            onChange={category => setFieldValue('category', category)}
           />
-        }>
-        <CategoryField
-          value={values.category}
-          onChange={category => setFieldValue('category', category)}
-        />
-        <TextArea
-          label={formatMessage(messages.message)}
-          placeholder={formatMessage(placeholderMessages[values.category])}
-          counter={formatMessage(messages.counter, {
-            count: characterCount,
-            maxCount: MAX_FEEDBACK_LENGTH,
-          })}
-          error={isErrorVisible ? errors.text : undefined}
-          maxLength={MAX_INPUT_LENGTH}
-          value={values.text}
-          onChangeText={text => setFieldValue('text', text)}
-        />
-        <DiagnosticsSection
-          isIncluded={values.includeDiagnostics}
-          onChange={isIncluded =>
-            setFieldValue('includeDiagnostics', isIncluded)
-          }
-        />
-        <ConnectionBanner />
-        {drafts.length > 0 && (
-          <FormSection title={formatMessage(messages.history)}>
-            {drafts.map(draft => (
-              <DraftRow
-                key={draft.id}
-                draft={draft}
-                onDelete={() => requestDeletion(draft.id)}
-              />
-            ))}
-          </FormSection>
-        )}
-      </ScrollScreen>
+          <TextArea
+            label={formatMessage(messages.message)}
+            placeholder={formatMessage(placeholderMessages[values.category])}
+            counter={formatMessage(messages.counter, {
+              count: characterCount,
+              maxCount: MAX_FEEDBACK_LENGTH,
+            })}
+            error={isErrorVisible ? errors.text : undefined}
+            maxLength={MAX_INPUT_LENGTH}
+            value={values.text}
+            onChangeText={text => setFieldValue('text', text)}
+          />
+          <DiagnosticsSection
+            isIncluded={values.includeDiagnostics}
+            onChange={isIncluded =>
+              setFieldValue('includeDiagnostics', isIncluded)
+            }
+          />
+          <ConnectionBanner />
+          {drafts.length > 0 && (
+            <FormSection title={formatMessage(messages.history)}>
+              {drafts.map(draft => (
+                <DraftRow
+                  key={draft.id}
+                  draft={draft}
+                  onDelete={() => requestDeletion(draft.id)}
+                />
+              ))}
+            </FormSection>
+          )}
+        </ScrollScreen>
+      </ScreenContent>
       {draftIdToDelete !== null && (
         <ConfirmSheet
           title={formatMessage(messages.deleteTitle)}

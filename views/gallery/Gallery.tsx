@@ -1,6 +1,6 @@
 import {useEffect, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
 import {DeleteSheet} from '../../components/media/DeleteSheet';
+import {ScreenContent} from '../../components/ScreenContent';
 import type {MediaItem} from '../../domain/media';
 import {useBackPress} from '../../helpers/screen';
 import {
@@ -24,6 +24,8 @@ export const Gallery = () => {
   const [isSortOpen, setIsSortOpen] = useState(false);
   const [itemsToDelete, setItemsToDelete] = useState<MediaItem[] | null>(null);
   const [failedJobId, setFailedJobId] = useState<string | null>(null);
+  const isSheetOpen =
+    isSortOpen || itemsToDelete !== null || failedJobId !== null;
 
   useBackPress(() => dispatch(endSelection()), isSelecting);
   useEffect(
@@ -34,18 +36,20 @@ export const Gallery = () => {
   );
 
   return (
-    <View style={styles.screen}>
-      {isSelecting ? (
-        <SelectionTopBar />
-      ) : (
-        <GalleryTopBar
-          hasItems={hasItems}
-          onOpenSort={() => setIsSortOpen(true)}
-        />
-      )}
-      {hasItems && <FilterChips />}
-      <GalleryContent hasItems={hasItems} onOpenFailedJob={setFailedJobId} />
-      {isSelecting && <BatchBar onDelete={setItemsToDelete} />}
+    <>
+      <ScreenContent isCovered={isSheetOpen}>
+        {isSelecting ? (
+          <SelectionTopBar />
+        ) : (
+          <GalleryTopBar
+            hasItems={hasItems}
+            onOpenSort={() => setIsSortOpen(true)}
+          />
+        )}
+        {hasItems && <FilterChips />}
+        <GalleryContent hasItems={hasItems} onOpenFailedJob={setFailedJobId} />
+        {isSelecting && <BatchBar onDelete={setItemsToDelete} />}
+      </ScreenContent>
       {isSortOpen && <SortSheet onClose={() => setIsSortOpen(false)} />}
       {itemsToDelete && (
         <DeleteSheet
@@ -60,8 +64,6 @@ export const Gallery = () => {
           onClose={() => setFailedJobId(null)}
         />
       )}
-    </View>
+    </>
   );
 };
-
-const styles = StyleSheet.create({screen: {flex: 1}});

@@ -5,6 +5,7 @@ import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {FormRow} from '../../components/forms/FormRow';
 import {FormSection} from '../../components/forms/FormSection';
 import {SwitchRow} from '../../components/forms/SwitchRow';
+import {ScreenContent} from '../../components/ScreenContent';
 import {ScrollScreen} from '../../components/ScrollScreen';
 import {Text} from '../../components/Text';
 import {UnlockSheet} from '../../components/unlock/UnlockSheet';
@@ -50,32 +51,34 @@ export const Settings = () => {
 
   return (
     <>
-      <ScrollScreen title={formatMessage(messages.title)}>
-        <AccessCard />
-        <FormSection title={formatMessage(messages.photosSection)}>
-          <SwitchRow
-            title={formatMessage(messages.watermark)}
-            description={formatMessage(messages.watermarkDetail)}
-            isLocked={!hasAccess}
-            value={hasWatermark}
-            onChange={hasAccess ? setWatermark : () => setOpenSheet('unlock')}
+      <ScreenContent isCovered={openSheet !== null}>
+        <ScrollScreen title={formatMessage(messages.title)}>
+          <AccessCard />
+          <FormSection title={formatMessage(messages.photosSection)}>
+            <SwitchRow
+              title={formatMessage(messages.watermark)}
+              description={formatMessage(messages.watermarkDetail)}
+              isLocked={!hasAccess}
+              value={hasWatermark}
+              onChange={hasAccess ? setWatermark : () => setOpenSheet('unlock')}
+            />
+            <FormRow
+              title={formatMessage(messages.quality)}
+              description={formatMessage(messages.qualityDetail)}>
+              <Text color="textSecondary">
+                {formatMessage(messages.qualityValue)}
+              </Text>
+            </FormRow>
+          </FormSection>
+          <StorageSection
+            onRemoveOriginals={() => setOpenSheet('removeOriginals')}
           />
-          <FormRow
-            title={formatMessage(messages.quality)}
-            description={formatMessage(messages.qualityDetail)}>
-            <Text color="textSecondary">
-              {formatMessage(messages.qualityValue)}
-            </Text>
-          </FormRow>
-        </FormSection>
-        <StorageSection
-          onRemoveOriginals={() => setOpenSheet('removeOriginals')}
-        />
-        <SupportSection />
-        <Text variant="caption" color="textSecondary" style={styles.version}>
-          {formatMessage(messages.version, {version: appInfo.appVersion})}
-        </Text>
-      </ScrollScreen>
+          <SupportSection />
+          <Text variant="caption" color="textSecondary" style={styles.version}>
+            {formatMessage(messages.version, {version: appInfo.appVersion})}
+          </Text>
+        </ScrollScreen>
+      </ScreenContent>
       {openSheet === 'unlock' && (
         <UnlockSheet
           feature={{kind: 'watermark'}}

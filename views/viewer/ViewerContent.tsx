@@ -2,6 +2,7 @@ import {useCallback, useState} from 'react';
 import {useSharedValue} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {DeleteSheet} from '../../components/media/DeleteSheet';
+import {ScreenContent} from '../../components/ScreenContent';
 import {useAppSelector} from '../../store/hooks';
 import {selectIsItemAvailable} from '../../store/library/selectors';
 import {Chrome} from './Chrome';
@@ -32,25 +33,27 @@ export const ViewerContent = (props: CurrentItemProps) => {
 
   return (
     <>
-      <Pager
-        {...props}
-        barHeights={getBarHeights(screenSize, insets)}
-        dismissDistance={dismissDistance}
-        isChromeVisible={isChromeVisible}
-        isZoomable={isReadable}
-        playback={playback}
-        unreadableIds={unreadableIds}
-        onChromeVisibilityChange={setIsChromeVisible}
-        onUnreadable={markUnreadable}
-      />
-      <Chrome
-        {...props}
-        dismissDistance={dismissDistance}
-        isReadable={isReadable}
-        isVisible={isChromeVisible}
-        playback={playback}
-        onOpenSheet={setOpenSheet}
-      />
+      <ScreenContent isCovered={openSheet !== null}>
+        <Pager
+          {...props}
+          barHeights={getBarHeights(screenSize, insets)}
+          dismissDistance={dismissDistance}
+          isChromeVisible={isChromeVisible}
+          isZoomable={isReadable}
+          playback={playback}
+          unreadableIds={unreadableIds}
+          onChromeVisibilityChange={setIsChromeVisible}
+          onUnreadable={markUnreadable}
+        />
+        <Chrome
+          {...props}
+          dismissDistance={dismissDistance}
+          isReadable={isReadable}
+          isVisible={isChromeVisible}
+          playback={playback}
+          onOpenSheet={setOpenSheet}
+        />
+      </ScreenContent>
       {openSheet === 'info' && <InfoSheet item={item} onClose={closeSheet} />}
       {openSheet === 'delete' && (
         <DeleteSheet items={[item]} onClose={closeSheet} />
