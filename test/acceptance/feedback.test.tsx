@@ -189,3 +189,12 @@ describe('form', () => {
     expect(getMessageField()).toHaveDisplayValue(TEXT);
   });
 });
+
+it('shows no error after a double tap on Send', async () => {
+  await launchToFeedback();
+  await sendMessage(TEXT);
+
+  await press('Send');
+
+  expect(getScreen().queryByText(/Write at least/)).toBeNull();
+});

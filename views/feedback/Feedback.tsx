@@ -57,6 +57,7 @@ export const Feedback = () => {
               isCompact
               label={formatMessage(messages.send)}
               isBusy={isSubmitting}
+              isDisabled={values.text === ''}
               onPress={submitForm}
               style={styles.sendButton}
             />
