@@ -88,6 +88,19 @@ describe('POST /feedback', () => {
     assert.equal((await readRows(feedback)).length, 1);
   });
 
+  it('stores each of 50 concurrent posts with its own text', async () => {
+    const posts = Array.from({length: 50}, (_, index) =>
+      createFeedback({text: `Concurrent post ${index}`}),
+    );
+
+    await Promise.all(posts.map(feedback => server.post(feedback)));
+
+    for (const feedback of posts) {
+      const [row] = await readRows(feedback);
+      assert.equal(row.text, feedback.text);
+    }
+  });
+
   it('keeps the first text when an id is repeated', async () => {
     const feedback = createFeedback({text: 'The first text'});
     await server.post(feedback);

@@ -10,7 +10,7 @@ import Fastify, {
 import {ValidationError} from 'yup';
 import {feedbackSchema, pickFeedback} from '../../domain/feedback';
 import type {Config} from './config';
-import {createPool, describeError, insertFeedback} from './database';
+import {createFeedbackWriter, createPool, describeError} from './database';
 
 const BODY_LIMIT_BYTES = 64 * 1024;
 const REQUEST_TIMEOUT_MS = 30_000;
@@ -59,6 +59,7 @@ export const createApp = async (config: Config): Promise<FastifyInstance> => {
     logController: new LogController({disableRequestLogging: true}),
   });
   const pool = createPool(config.databaseUrl, app.log);
+  const writeFeedback = createFeedbackWriter(pool);
   app.addHook('onClose', () => pool.end());
   // A keep-alive connection that is busy at shutdown would delay the exit by 72 s.
   app.addHook('onSend', async (_request, reply) => {
@@ -77,7 +78,7 @@ export const createApp = async (config: Config): Promise<FastifyInstance> => {
   app.post('/feedback', async (request, reply) => {
     const feedback = pickFeedback(feedbackSchema.validateSync(request.body));
     try {
-      await insertFeedback(pool, feedback);
+      await writeFeedback(feedback);
       return {ok: true};
     } catch (error) {
       request.log.error({error: describeError(error)}, 'Insert failed');

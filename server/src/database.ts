@@ -1,4 +1,5 @@
 import path from 'node:path';
+import DataLoader from 'dataloader';
 import type {FastifyBaseLogger} from 'fastify';
 import {runner} from 'node-pg-migrate';
 import pg from 'pg';
@@ -51,15 +52,25 @@ export const createPool = (
     ),
   );
 
-/** Does nothing if a row with `feedback.id` exists. */
-export const insertFeedback = async (
-  pool: pg.Pool,
-  {id, category, text, diagnostics}: Feedback,
-): Promise<void> => {
-  await pool.query(
+/** Skips each row whose id exists. The order by id prevents a deadlock between two statements. */
+const insertRows = (pool: pg.Pool, rows: readonly Feedback[]) =>
+  pool.query(
     `INSERT INTO feedback (id, category, text, diagnostics)
-     VALUES ($1, $2, $3, $4)
+     SELECT id, category, text, diagnostics
+     FROM json_populate_recordset(NULL::feedback, $1) WITH ORDINALITY
+     ORDER BY id, ordinality
      ON CONFLICT (id) DO NOTHING`,
-    [id, category, text, diagnostics],
+    [JSON.stringify(rows)],
   );
+
+/** Returns a function that resolves once its row is committed. Requests that arrive together share one statement. */
+export const createFeedbackWriter = (pool: pg.Pool) => {
+  const loader = new DataLoader(
+    async (rows: readonly Feedback[]) => {
+      await insertRows(pool, rows);
+      return rows;
+    },
+    {cache: false, batchScheduleFn: setImmediate},
+  );
+  return (feedback: Feedback) => loader.load(feedback);
 };
