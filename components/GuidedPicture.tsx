@@ -25,7 +25,7 @@ export const GuidedPicture = ({assetId, guideFraction, topInset}: Props) => {
   });
   return (
     <View style={[styles.picture, {paddingTop: topInset}]}>
-      <Image source={assetId} style={fillParent} />
+      <Image source={assetId} contentPosition="top" style={fillParent} />
       <PictureFade />
       <Animated.View style={[styles.guide, sizeStyle]}>
         <GuideCorners />

@@ -7,11 +7,11 @@ export const messages = createMessages('promotion', {
   seePlans: 'See plans',
   title50: 'The way\nyou saw it.',
   body50:
-    '50 mm frames a scene much as your eye does. Subscribers have it always, with no ads.',
+    '50 mm frames a scene much as your eye does. Subscribers always have it.',
   title85: 'Made for\nportraits.',
   body85:
-    'At 85 mm you step back, and faces keep their shape. Subscribers have it always.',
+    'At 85 mm you step back, and faces keep their shape. Subscribers always have it.',
   title135: 'Bring the\ndistance close.',
   body135:
-    '135 mm picks one detail out of the landscape. Subscribers have it always, with no ads.',
+    '135 mm picks one detail out of the landscape. Subscribers always have it.',
 });
